@@ -1,0 +1,3 @@
+export interface BeachMapProps {
+  isDark: boolean;
+}

@@ -1,0 +1,8 @@
+export interface DateTimePickerProps {
+  mode: 'date' | 'time';
+  value: Date;
+  minimumDate?: Date;
+  maximumDate?: Date;
+  onConfirm(value: Date): void;
+  onDismiss(): void;
+}
