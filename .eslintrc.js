@@ -8,7 +8,7 @@ const LAYERS = [
   ['api', 'services', 'domain'],
 ];
 
-const toPaths = directories => directories.map(name => `./src/${name}`);
+const toPaths = (directories) => directories.map((name) => `./src/${name}`);
 
 const layerZones = LAYERS.slice(1).map((directories, index) => ({
   target: toPaths(directories),
@@ -85,8 +85,8 @@ module.exports = {
       },
     },
     {
-      // The app's logger, and command-line tools that print their results.
-      files: ['src/**/logger.ts', 'scripts/**', 'dev/stack/**', '*.bench.*'],
+      // Command-line tools print their results.
+      files: ['scripts/**', 'dev/stack/**', '*.bench.*'],
       rules: { 'no-console': 'off' },
     },
   ],

@@ -1,0 +1,19 @@
+import type { NativeComponents } from '../services/NativeComponents';
+import type { BuildSettings } from './buildSettings';
+import { DateTimePicker } from './DateTimePicker';
+import { Gradient } from './Gradient';
+import { createBeachMap } from './map/createBeachMap';
+import { GestureRoot, SwipeRow } from './SwipeRow';
+
+export function createNativeComponents({
+  mapboxAccessToken,
+}: BuildSettings): NativeComponents {
+  return {
+    Gradient,
+    GestureRoot,
+    SwipeRow,
+    DateTimePicker,
+    BeachMap:
+      mapboxAccessToken === null ? null : createBeachMap(mapboxAccessToken),
+  };
+}
