@@ -1,0 +1,3 @@
+from flagside.schemas import Schema
+
+SOCKET_MESSAGE_SCHEMAS: tuple[type[Schema], ...] = ()

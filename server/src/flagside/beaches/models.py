@@ -1,0 +1,73 @@
+from datetime import date, datetime
+from enum import StrEnum
+
+from sqlalchemy import CheckConstraint, ForeignKey, Index, SmallInteger, func, text
+from sqlalchemy.orm import Mapped, mapped_column
+
+from flagside.database import Base, PositionMixin
+
+
+class BeachOrigin(StrEnum):
+    SERVICE = "service"
+    OPEN_DATA = "open_data"
+
+
+class Beach(PositionMixin, Base):
+    __tablename__ = "beaches"
+    __table_args__ = (
+        CheckConstraint("hazard_rating BETWEEN 1 AND 10", name="hazard_rating"),
+        CheckConstraint("origin IN ('service', 'open_data')", name="origin"),
+        Index("ix_beaches_location", "location", postgresql_using="gist"),
+        # Most beaches have no roster, and the search for a patrol skips them.
+        Index(
+            "ix_beaches_rostered_location",
+            "location",
+            postgresql_using="gist",
+            postgresql_where=text("roster_end_date IS NOT NULL"),
+        ),
+        Index(
+            "ix_beaches_search_name",
+            "search_name",
+            postgresql_using="gin",
+            postgresql_ops={"search_name": "gin_trgm_ops"},
+        ),
+    )
+
+    id: Mapped[str] = mapped_column(primary_key=True)
+    name: Mapped[str]
+    search_name: Mapped[str]
+    area: Mapped[str]
+    state: Mapped[str]
+    timezone: Mapped[str]
+    origin: Mapped[str] = mapped_column(server_default=BeachOrigin.SERVICE.value)
+    facing_deg: Mapped[int | None] = mapped_column(SmallInteger)
+    is_sheltered: Mapped[bool | None]
+    hazard_rating: Mapped[int | None] = mapped_column(SmallInteger)
+    hazard_rating_source: Mapped[str | None]
+    standing_hazards: Mapped[list[str]] = mapped_column(server_default="{}")
+    # NULL means unknown, and an empty array means none.
+    facilities: Mapped[list[str] | None]
+    summary: Mapped[str | None]
+    summary_swimming: Mapped[str | None]
+    summary_surfing: Mapped[str | None]
+    summary_fishing: Mapped[str | None]
+    summary_source: Mapped[str | None]
+    summary_reviewed_on: Mapped[date | None]
+    image_url: Mapped[str | None]
+    # The last local date that the roster covers. It is set for every beach that has sessions.
+    roster_end_date: Mapped[date | None]
+    patrol_source: Mapped[str | None]
+    tide_station_id: Mapped[str | None]
+    tide_station_override: Mapped[str | None]
+    updated_at: Mapped[datetime] = mapped_column(server_default=func.now())
+
+
+class BeachAlias(Base):
+    """Another id of a beach: a merged beach's, or a source's such as `osm:way/1`."""
+
+    __tablename__ = "beach_aliases"
+
+    alias_id: Mapped[str] = mapped_column(primary_key=True)
+    beach_id: Mapped[str] = mapped_column(
+        ForeignKey(Beach.id, ondelete="CASCADE", onupdate="CASCADE"), index=True
+    )

@@ -1,0 +1,47 @@
+"""FastAPI dependencies for the objects that `create_app` stores in `app.state`.
+
+They are coroutines, because FastAPI runs a plain function in a thread.
+"""
+
+from collections.abc import AsyncIterator
+from datetime import datetime
+from typing import Annotated, cast
+
+from fastapi import Depends
+from sqlalchemy.ext.asyncio import AsyncConnection
+from starlette.requests import HTTPConnection
+
+from flagside.clock import Clock
+from flagside.database import Database
+from flagside.settings import Settings
+
+
+async def get_settings(request: HTTPConnection) -> Settings:
+    return cast(Settings, request.app.state.settings)
+
+
+async def get_clock(request: HTTPConnection) -> Clock:
+    return cast(Clock, request.app.state.clock)
+
+
+async def get_current_time(request: HTTPConnection) -> datetime:
+    return (await get_clock(request)).now()
+
+
+async def get_database(request: HTTPConnection) -> Database:
+    return cast(Database, request.app.state.database)
+
+
+SettingsDep = Annotated[Settings, Depends(get_settings)]
+ClockDep = Annotated[Clock, Depends(get_clock)]
+CurrentTimeDep = Annotated[datetime, Depends(get_current_time)]
+DatabaseDep = Annotated[Database, Depends(get_database)]
+
+
+async def begin_transaction(database: DatabaseDep) -> AsyncIterator[AsyncConnection]:
+    async with database.begin() as connection:
+        yield connection
+
+
+# The function scope commits before the response, so a failed commit cannot answer 200.
+TransactionDep = Annotated[AsyncConnection, Depends(begin_transaction, scope="function")]

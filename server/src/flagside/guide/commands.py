@@ -1,0 +1,3 @@
+import typer
+
+import_app = typer.Typer()

@@ -1,0 +1,4 @@
+import typer
+
+import_app = typer.Typer()
+maintenance_app = typer.Typer()
