@@ -48,18 +48,14 @@ async def set_database_existence(database_url: str, should_exist: bool) -> None:
             await connection.exec_driver_sql(f"DROP DATABASE {quoted_name} WITH (FORCE)")
 
 
-def create_migrated_database(database_url: str) -> None:
-    asyncio.run(set_database_existence(database_url, should_exist=True))
-    upgrade_database(SecretStr(database_url))
-
-
 @contextmanager
 def create_temporary_database(purpose: str) -> Iterator[str]:
     """Yield the URL of a new, migrated database, and drop it afterwards."""
     server_url = os.environ.get("TEST_DATABASE_URL") or get_database_url()
     database_url = replace_database_name(server_url, f"flagside_{purpose}_{secrets.token_hex(4)}")
     try:
-        create_migrated_database(database_url)
+        asyncio.run(set_database_existence(database_url, should_exist=True))
+        upgrade_database(SecretStr(database_url))
         yield database_url
     finally:
         asyncio.run(set_database_existence(database_url, should_exist=False))

@@ -48,7 +48,9 @@ class RowBuilder:
         name = columns.pop("name", beach_id.replace("-", " ").title())
         defaults = {"area": "Sydney", "state": "NSW", "timezone": "Australia/Sydney", **BONDI}
         identity = {"id": beach_id, "name": name, "search_name": normalise_name(name)}
-        await self.execute(insert(Beach).values(identity | defaults | columns))
+        values = identity | defaults | columns
+        values["search_area"] = normalise_name(values["area"])
+        await self.execute(insert(Beach).values(values))
         return beach_id
 
     async def add_alias(self, alias_id, beach_id="bondi-beach"):

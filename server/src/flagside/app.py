@@ -20,6 +20,9 @@ from flagside.database import create_request_database
 from flagside.errors import ERROR_RESPONSES, register_error_handlers
 from flagside.guide.router import router as guide_router
 from flagside.health.router import router as health_router
+from flagside.middleware.body_limit import BodyLimitMiddleware
+from flagside.middleware.rate_limit import RateLimiter, RateLimitMiddleware
+from flagside.middleware.request_log import RequestLogMiddleware
 from flagside.pins.router import router as pins_router
 from flagside.places.router import router as places_router
 from flagside.publishing.router import photo_router
@@ -46,6 +49,7 @@ ROUTERS = (
 async def manage_resources(app: FastAPI) -> AsyncIterator[None]:
     async with AsyncExitStack() as stack:
         stack.push_async_callback(app.state.database.close)
+        stack.push_async_callback(app.state.rate_limiter.close)
         await stack.enter_async_context(manage_conditions(app))
         await stack.enter_async_context(manage_alerts(app))
         yield
@@ -74,7 +78,12 @@ def create_app(settings: Settings, clock: Clock) -> FastAPI:
     app.state.settings = settings
     app.state.clock = clock
     app.state.database = create_request_database(settings.database_url, settings.database_pool_size)
+    app.state.rate_limiter = RateLimiter(settings, clock)
+    # The last middleware added is the outermost.
     app.add_middleware(GZipMiddleware, compresslevel=GZIP_LEVEL)
+    app.add_middleware(BodyLimitMiddleware)
+    app.add_middleware(RateLimitMiddleware, limiter=app.state.rate_limiter)
+    app.add_middleware(RequestLogMiddleware)
     return app
 
 

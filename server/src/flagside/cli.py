@@ -10,7 +10,7 @@ from flagside.app import build_openapi_document
 from flagside.clock import SystemClock
 from flagside.guide import commands as guide_commands
 from flagside.imports import commands as import_commands
-from flagside.migrations.upgrade import upgrade_database
+from flagside.migrations.upgrade import install_database
 from flagside.serving import PRODUCTION_APP_FACTORY, serve_app
 from flagside.settings import DatabaseSettings, Settings, load_settings
 from flagside.worker import DEFAULT_THREAD_COUNT, run_scheduler, run_worker
@@ -31,8 +31,8 @@ app.add_typer(import_commands.maintenance_app)
 
 @app.command("migrate")
 def migrate_database() -> None:
-    """Bring the schema of the DATABASE_URL database up to date."""
-    upgrade_database(load_settings(DatabaseSettings).database_url)
+    """Bring the DATABASE_URL database's schema and bundled places up to date."""
+    install_database(load_settings(DatabaseSettings).database_url)
     typer.echo("The database is up to date.")
 
 

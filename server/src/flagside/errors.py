@@ -18,6 +18,8 @@ from flagside.schemas import Schema
 logger = logging.getLogger(__name__)
 
 MAX_FIELD_ERROR_COUNT = 20
+# HTTPStatus names these differently in different Python versions.
+HTTP_ERROR_CODES = {413: "content_too_large", 422: "invalid_request"}
 DATABASE_OUTAGE_ERRORS = (
     OSError,
     sqlalchemy_errors.OperationalError,
@@ -89,7 +91,7 @@ async def handle_domain_error(_request: Request, error: DomainError) -> JSONResp
 
 
 async def handle_http_error(_request: Request, error: HTTPException) -> JSONResponse:
-    code = HTTPStatus(error.status_code).name.lower()
+    code = HTTP_ERROR_CODES.get(error.status_code) or HTTPStatus(error.status_code).name.lower()
     return build_error_response(error.status_code, code, error.detail, headers=error.headers)
 
 

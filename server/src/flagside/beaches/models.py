@@ -5,6 +5,7 @@ from sqlalchemy import CheckConstraint, ForeignKey, Index, SmallInteger, func, t
 from sqlalchemy.orm import Mapped, mapped_column
 
 from flagside.database import Base, PositionMixin
+from flagside.search.columns import UnaccentedText, build_gin_index, build_search_vector_column
 
 
 class BeachOrigin(StrEnum):
@@ -25,18 +26,19 @@ class Beach(PositionMixin, Base):
             postgresql_using="gist",
             postgresql_where=text("roster_end_date IS NOT NULL"),
         ),
-        Index(
-            "ix_beaches_search_name",
-            "search_name",
-            postgresql_using="gin",
-            postgresql_ops={"search_name": "gin_trgm_ops"},
-        ),
+        Index("ix_beaches_lat_lng", "lat", "lng"),
+        build_gin_index("beaches", "search_name"),
+        build_gin_index("beaches", "search_area"),
+        build_gin_index("beaches", "search_vector", "tsvector_ops"),
     )
 
     id: Mapped[str] = mapped_column(primary_key=True)
     name: Mapped[str]
-    search_name: Mapped[str]
     area: Mapped[str]
+    # normalise_name of `name` and of `area`.
+    search_name: Mapped[str] = mapped_column(UnaccentedText)
+    search_area: Mapped[str] = mapped_column(UnaccentedText, server_default="")
+    search_vector: Mapped[str] = build_search_vector_column("search_name || ' ' || search_area")
     state: Mapped[str]
     timezone: Mapped[str]
     origin: Mapped[str] = mapped_column(server_default=BeachOrigin.SERVICE.value)

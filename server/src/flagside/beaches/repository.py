@@ -61,14 +61,9 @@ def build_nearest_patrolled_json(
     origin: Expression, *filters: ColumnElement[bool]
 ) -> ColumnElement[Any]:
     """The nearest beach without an alert that is patrolled now, or else within 24 hours."""
-    return func.coalesce(
-        *(
-            select_nearest(
-                origin, 1, is_patrolled, ~HAS_ALERTING_REPORT, *filters
-            ).scalar_subquery()
-            for is_patrolled in (IS_PATROLLED_NOW, IS_PATROLLED_SOON)
-        )
-    )
+    patrolled_now = select_nearest(origin, 1, IS_PATROLLED_NOW, ~HAS_ALERTING_REPORT, *filters)
+    patrolled_soon = select_nearest(origin, 1, IS_PATROLLED_SOON, ~HAS_ALERTING_REPORT, *filters)
+    return func.coalesce(patrolled_now.scalar_subquery(), patrolled_soon.scalar_subquery())
 
 
 def select_nearby_document(*filters: ColumnElement[bool]) -> Select[str]:

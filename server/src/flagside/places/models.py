@@ -1,9 +1,10 @@
 from enum import StrEnum
 
-from sqlalchemy import CheckConstraint, Index, false
+from sqlalchemy import CheckConstraint, Index, false, text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from flagside.database import Base, PositionMixin
+from flagside.search.columns import UnaccentedText, build_gin_index, build_search_vector_column
 
 
 class PlaceKind(StrEnum):
@@ -17,17 +18,15 @@ class Place(PositionMixin, Base):
     __table_args__ = (
         CheckConstraint("kind IN ('town', 'city', 'region')", name="kind"),
         Index("ix_places_location", "location", postgresql_using="gist"),
-        Index(
-            "ix_places_search_name",
-            "search_name",
-            postgresql_using="gin",
-            postgresql_ops={"search_name": "gin_trgm_ops"},
-        ),
+        Index("ix_places_locality", "search_name", postgresql_where=text("is_coastal")),
+        build_gin_index("places", "search_name"),
+        build_gin_index("places", "search_vector", "tsvector_ops"),
     )
 
     id: Mapped[str] = mapped_column(primary_key=True)
     name: Mapped[str]
-    search_name: Mapped[str]
+    search_name: Mapped[str] = mapped_column(UnaccentedText)
+    search_vector: Mapped[str] = build_search_vector_column("search_name")
     kind: Mapped[str]
     state: Mapped[str]
     timezone: Mapped[str]

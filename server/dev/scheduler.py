@@ -1,0 +1,8 @@
+"""The real Celery scheduler with development settings and the adjustable clock."""
+
+from dev.clock import DevClock
+from dev.settings import load_dev_settings
+from flagside.worker import run_scheduler
+
+if __name__ == "__main__":
+    run_scheduler(load_dev_settings(), DevClock())
