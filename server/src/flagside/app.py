@@ -19,13 +19,13 @@ from flagside.conditions.router import router as conditions_router
 from flagside.database import create_request_database
 from flagside.errors import ERROR_RESPONSES, register_error_handlers
 from flagside.guide.router import router as guide_router
+from flagside.hazards.photo_router import router as photo_router
 from flagside.health.router import router as health_router
 from flagside.middleware.body_limit import BodyLimitMiddleware
 from flagside.middleware.rate_limit import RateLimiter, RateLimitMiddleware
 from flagside.middleware.request_log import RequestLogMiddleware
 from flagside.pins.router import router as pins_router
 from flagside.places.router import router as places_router
-from flagside.publishing.router import photo_router
 from flagside.publishing.router import router as publishing_router
 from flagside.search.router import router as search_router
 from flagside.settings import Settings

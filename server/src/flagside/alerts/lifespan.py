@@ -1,9 +1,25 @@
+import asyncio
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 
 from fastapi import FastAPI
 
+from flagside.alerts.connections import ConnectionRegistry
+from flagside.alerts.subscriber import EventSubscriber
+from flagside.task_queue import create_task_queue
+
 
 @asynccontextmanager
 async def manage_alerts(app: FastAPI) -> AsyncIterator[None]:
-    yield
+    """Run the event subscriber. The API starts and serves reads whether or not Redis is up."""
+    state = app.state
+    state.connection_registry = ConnectionRegistry()
+    state.task_queue = create_task_queue(state.settings)
+    subscriber = EventSubscriber(state.settings, state.database, state.connection_registry)
+    subscriber_task = asyncio.create_task(subscriber.run_forever())
+    try:
+        yield
+    finally:
+        subscriber_task.cancel()
+        await asyncio.wait([subscriber_task])
+        state.task_queue.close()

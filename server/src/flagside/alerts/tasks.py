@@ -1,8 +1,55 @@
+"""Celery tasks. They take no arguments: each processes what PostgreSQL holds as pending."""
+
+import asyncio
+import logging
+
 from celery import Celery
 
+from flagside.alerts.operator_mail import send_operator_notices
+from flagside.alerts.outbox import deliver_events
+from flagside.alerts.push_sender import RedisPushSender, create_redis_client, get_event_channel
 from flagside.clock import Clock
+from flagside.database import open_batch_database
 from flagside.settings import Settings
+
+logger = logging.getLogger(__name__)
+
+DELIVERY_TASK = "alerts.deliver_events"
+MAIL_TASK = "alerts.send_operator_notices"
+RETRY_INTERVALS_S = {DELIVERY_TASK: 5, MAIL_TASK: 30}
+COMMAND_TIMEOUT_S = 15
+
+
+async def run_delivery(settings: Settings, clock: Clock) -> None:
+    async with (
+        open_batch_database(settings.database_url, COMMAND_TIMEOUT_S) as database,
+        create_redis_client(settings) as redis,
+    ):
+        await deliver_events(database, RedisPushSender(redis, get_event_channel(settings)), clock)
+
+
+async def run_operator_mail(settings: Settings, clock: Clock) -> None:
+    async with open_batch_database(settings.database_url, COMMAND_TIMEOUT_S) as database:
+        await send_operator_notices(database, settings, clock)
 
 
 def register_tasks(celery_app: Celery, settings: Settings, clock: Clock) -> None:
-    pass
+    @celery_app.task(name=DELIVERY_TASK, shared=False)
+    def run_delivery_task() -> None:
+        asyncio.run(run_delivery(settings, clock))
+
+    @celery_app.task(name=MAIL_TASK, shared=False)
+    def run_mail_task() -> None:
+        asyncio.run(run_operator_mail(settings, clock))
+
+    for name, interval_s in RETRY_INTERVALS_S.items():
+        celery_app.add_periodic_task(interval_s, celery_app.signature(name), name=name)
+
+
+def enqueue_tasks(task_queue: Celery, *names: str) -> None:
+    """Start tasks ahead of their periodic run. This blocks, so call it from a thread."""
+    try:
+        for name in names:
+            task_queue.send_task(name)
+    except Exception as error:
+        logger.warning("Enqueueing failed with %s; the periodic run retries", type(error).__name__)

@@ -1,12 +1,51 @@
-"""Create the alerts tables."""
+"""Create follows, the event outbox and operator notices."""
+
+import sqlalchemy as sa
+from alembic import op
 
 revision = "0003"
 down_revision = "0002"
 
+INSTANT = sa.DateTime(timezone=True)
+
 
 def upgrade() -> None:
-    pass
+    op.create_table(
+        "follows",
+        sa.Column("device_key", sa.LargeBinary, primary_key=True),
+        sa.Column("beach_id", sa.Text, primary_key=True),
+    )
+    op.create_index("ix_follows_beach_id_device_key", "follows", ["beach_id", "device_key"])
+    op.create_table(
+        "outbox_events",
+        sa.Column("id", sa.BigInteger, sa.Identity(), primary_key=True),
+        sa.Column("beach_id", sa.Text, nullable=False),
+        sa.Column("report_id", sa.Text),
+        sa.Column("level", sa.Text),
+    )
+    op.create_table(
+        "operator_notices",
+        sa.Column(
+            "report_id",
+            sa.Text,
+            sa.ForeignKey("hazard_reports.id", ondelete="CASCADE"),
+            primary_key=True,
+        ),
+        sa.Column("level", sa.Text, primary_key=True),
+        sa.Column("created_at", INSTANT, nullable=False, server_default=sa.func.now()),
+        sa.Column("failure_count", sa.Integer, nullable=False, server_default="0"),
+        sa.Column("retry_at", INSTANT),
+        sa.Column("completed_at", INSTANT),
+    )
+    op.create_index(
+        "ix_operator_notices_pending",
+        "operator_notices",
+        ["created_at"],
+        postgresql_where=sa.text("completed_at IS NULL"),
+    )
 
 
 def downgrade() -> None:
-    pass
+    op.drop_table("operator_notices")
+    op.drop_table("outbox_events")
+    op.drop_table("follows")
