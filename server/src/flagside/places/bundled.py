@@ -1,0 +1,55 @@
+"""Loads the towns, cities and regions that ship with the server. See data/README.md."""
+
+import csv
+from importlib.resources import files
+
+from pydantic import BaseModel
+from sqlalchemy import tuple_
+from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy.ext.asyncio import AsyncConnection
+
+from flagside.places.models import Place, PlaceKind
+from flagside.schemas import Latitude, Longitude
+from flagside.search.normalisation import normalise_name
+
+PLACES_FILE = files("flagside.places") / "data" / "places.csv"
+
+
+class BundledPlace(BaseModel):
+    id: str
+    name: str
+    kind: PlaceKind
+    state: str
+    lat: Latitude
+    lng: Longitude
+    population: int | None
+    timezone: str
+    is_coastal: bool
+
+
+def read_bundled_places() -> list[BundledPlace]:
+    rows = csv.DictReader(PLACES_FILE.read_text(encoding="utf-8").splitlines())
+    return [
+        BundledPlace.model_validate({column: cell or None for column, cell in row.items()})
+        for row in rows
+    ]
+
+
+async def load_bundled_places(connection: AsyncConnection) -> int:
+    """Upsert the bundled places and return their count. Places with other ids are kept."""
+    rows = [
+        place.model_dump(mode="json") | {"search_name": normalise_name(place.name)}
+        for place in read_bundled_places()
+    ]
+    statement = insert(Place)
+    new_values = {column: statement.excluded[column] for column in rows[0] if column != "id"}
+    stored_values = [Place.__table__.c[column] for column in new_values]
+    await connection.execute(
+        statement.on_conflict_do_update(
+            index_elements=[Place.id],
+            set_=new_values,
+            where=tuple_(*stored_values).is_distinct_from(tuple_(*new_values.values())),
+        ),
+        rows,
+    )
+    return len(rows)
