@@ -1,0 +1,1 @@
+"""A fake forecast provider that speaks the real wire format."""
