@@ -1,4 +1,155 @@
+"""The `flagside import` and `flagside merge-beaches` commands."""
+
+import asyncio
+from collections.abc import Awaitable, Callable, Iterator
+from contextlib import contextmanager
+from datetime import date, datetime
+from functools import partial
+from pathlib import Path
+from typing import Annotated, TypeVar
+
 import typer
+from asyncpg import PostgresError
+from sqlalchemy.exc import DBAPIError
+from sqlalchemy.ext.asyncio import AsyncConnection
+
+from flagside.beaches.merging import MAX_MERGE_DISTANCE_KM, merge_beaches
+from flagside.clock import SystemClock
+from flagside.database import open_batch_database
+from flagside.errors import DomainError
+from flagside.imports import service
+from flagside.imports.cell_parsers import parse_date
+from flagside.imports.csv_formats import BEACH_FORMAT, PATROL_FORMAT, PLACE_FORMAT
+from flagside.imports.csv_records import CsvFormat, CsvRecords, RecordT, read_csv_records
+from flagside.imports.errors import InvalidFileError
+from flagside.imports.geonames import read_geonames_file
+from flagside.imports.osm import read_osm_file
+from flagside.imports.rosters import RosterOptions
+from flagside.settings import DatabaseSettings, load_settings
+
+T = TypeVar("T")
 
 import_app = typer.Typer()
 maintenance_app = typer.Typer()
+
+InputFile = Annotated[Path, typer.Argument(exists=True, dir_okay=False, metavar="FILE")]
+DryRun = Annotated[bool, typer.Option("--dry-run", help="Check and count, but write nothing.")]
+StartDate = Annotated[
+    date | None,
+    typer.Option("--from", parser=parse_date, metavar="DATE", help="First date to replace."),
+]
+EndDate = Annotated[
+    date | None,
+    typer.Option("--to", parser=parse_date, metavar="DATE", help="Last date to replace."),
+]
+
+
+@import_app.command("beaches")
+def import_beach_file(path: InputFile, dry_run: DryRun = False) -> None:
+    """Create or update beaches from a CSV file."""
+    _run_import(path, partial(_read_csv, BEACH_FORMAT), service.import_beaches, dry_run)
+
+
+@import_app.command("places")
+def import_place_file(path: InputFile, dry_run: DryRun = False) -> None:
+    """Create or update towns, cities and regions from a CSV file."""
+    _run_import(path, partial(_read_csv, PLACE_FORMAT), service.import_places, dry_run)
+
+
+@import_app.command("patrols")
+def import_patrol_file(
+    path: InputFile,
+    start_date: StartDate = None,
+    end_date: EndDate = None,
+    source: Annotated[str | None, typer.Option(help="The roster's publisher.")] = None,
+    dry_run: DryRun = False,
+) -> None:
+    """Replace patrol sessions, by beach, provider and date range, from a CSV file."""
+    write = partial(service.import_patrols, options=RosterOptions(start_date, end_date, source))
+    _run_import(path, partial(_read_csv, PATROL_FORMAT), write, dry_run)
+
+
+@import_app.command("osm")
+def import_osm_file(path: InputFile, dry_run: DryRun = False) -> None:
+    """Add the beaches in an OpenStreetMap export from the Overpass API."""
+    _run_import(path, read_osm_file, service.import_open_data, dry_run)
+
+
+@import_app.command("geonames")
+def import_geonames_file(path: InputFile, dry_run: DryRun = False) -> None:
+    """Add the beaches and places in the GeoNames archive AU.zip."""
+    _run_import(path, read_geonames_file, service.import_open_data, dry_run)
+
+
+@maintenance_app.command("merge-beaches")
+def merge_beach_pair(
+    kept_id: str,
+    duplicate_id: str,
+    force: Annotated[
+        bool, typer.Option("--force", help=f"Merge beaches over {MAX_MERGE_DISTANCE_KM} km apart.")
+    ] = False,
+    dry_run: DryRun = False,
+) -> None:
+    """Join DUPLICATE_ID into KEPT_ID. Its sessions, reports, follows and id keep working."""
+
+    async def merge_pair(connection: AsyncConnection, now: datetime) -> service.Counts:
+        result = await merge_beaches(
+            connection, kept_id, duplicate_id, now=now, allows_any_distance=force
+        )
+        return {
+            "metres between the beaches": round(result.distance_km * 1000),
+            "sessions moved": result.session_count,
+            "reports moved": result.report_count,
+        }
+
+    with _exit_on_error():
+        asyncio.run(_run_transaction(merge_pair, dry_run))
+
+
+def _read_csv(csv_format: CsvFormat[RecordT], path: Path) -> CsvRecords[RecordT]:
+    file = read_csv_records(path, csv_format)
+    if file.ignored_titles:
+        typer.echo(f"Ignoring unknown columns: {', '.join(file.ignored_titles)}", err=True)
+    typer.echo(f"Read {len(file.records):,} rows", err=True)
+    return file
+
+
+def _run_import(
+    path: Path,
+    read: Callable[[Path], T],
+    write: Callable[[AsyncConnection, T, datetime], Awaitable[service.Counts]],
+    dry_run: bool,
+) -> None:
+    with _exit_on_error():
+        typer.echo(f"Reading {path.name}", err=True)
+        content = read(path)
+        typer.echo("Matching and writing", err=True)
+        asyncio.run(
+            _run_transaction(lambda connection, now: write(connection, content, now), dry_run)
+        )
+
+
+async def _run_transaction(
+    write: Callable[[AsyncConnection, datetime], Awaitable[service.Counts]], dry_run: bool
+) -> None:
+    database_url = load_settings(DatabaseSettings).database_url
+    async with open_batch_database(database_url) as database, database.begin() as connection:
+        counts = await write(connection, SystemClock().now())
+        if dry_run:
+            await connection.rollback()
+    for label, count in counts.items():
+        typer.echo(f"{count:>9,} {label}")
+    typer.echo("Dry run: nothing was written." if dry_run else "Committed.")
+
+
+@contextmanager
+def _exit_on_error() -> Iterator[None]:
+    try:
+        yield
+    except (InvalidFileError, DomainError) as error:
+        raise SystemExit(f"{error}\nNothing was written.") from error
+    except (OSError, PostgresError, DBAPIError) as error:
+        cause = error.orig if isinstance(error, DBAPIError) else error
+        raise SystemExit(
+            f"{cause}\nCheck DATABASE_URL, and that `flagside migrate` has run."
+        ) from error
