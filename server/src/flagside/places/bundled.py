@@ -4,7 +4,6 @@ import csv
 from importlib.resources import files
 
 from pydantic import BaseModel
-from sqlalchemy import tuple_
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncConnection
 
@@ -36,20 +35,13 @@ def read_bundled_places() -> list[BundledPlace]:
 
 
 async def load_bundled_places(connection: AsyncConnection) -> int:
-    """Upsert the bundled places and return their count. Places with other ids are kept."""
+    """Insert the missing bundled places, and return the number of places in the bundle.
+
+    A stored row is never updated, because `flagside import places` may have corrected it.
+    """
     rows = [
         place.model_dump(mode="json") | {"search_name": normalise_name(place.name)}
         for place in read_bundled_places()
     ]
-    statement = insert(Place)
-    new_values = {column: statement.excluded[column] for column in rows[0] if column != "id"}
-    stored_values = [Place.__table__.c[column] for column in new_values]
-    await connection.execute(
-        statement.on_conflict_do_update(
-            index_elements=[Place.id],
-            set_=new_values,
-            where=tuple_(*stored_values).is_distinct_from(tuple_(*new_values.values())),
-        ),
-        rows,
-    )
+    await connection.execute(insert(Place).on_conflict_do_nothing(), rows)
     return len(rows)
