@@ -6,16 +6,18 @@ from datetime import datetime, timedelta
 from pathlib import Path
 from zoneinfo import ZoneInfo
 
-from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncConnection
 
 from dev.sample_data.patrol_patterns import PATROL_PATTERNS
 from dev.sample_data.patrol_rules import PatrolPattern, generate_sessions
 from dev.sample_data.reports import SAMPLE_REPORTS, build_report_row
+from flagside.beaches.profile_repository import upsert_rows
 from flagside.beaches.profile_schemas import BeachProfile
 from flagside.beaches.profile_service import upsert_beach_profiles
 from flagside.database import Database
 from flagside.hazards.models import HazardReport
+from flagside.imports.csv_formats import BEACH_FORMAT
+from flagside.imports.csv_records import read_csv_records
 from flagside.patrols.models import PatrolProvider
 from flagside.patrols.roster_schemas import PatrolRoster, RosterSession
 from flagside.patrols.roster_service import replace_patrol_rosters
@@ -42,19 +44,7 @@ async def load_sample_data(database: Database, now: datetime) -> None:
 
 
 def read_sample_profiles() -> list[BeachProfile]:
-    with BEACHES_PATH.open(encoding="utf-8", newline="") as file:
-        return [
-            BeachProfile.model_validate(
-                {
-                    column: cell.split(";")
-                    if column in {"standing_hazards", "facilities"}
-                    else cell
-                    for column, cell in row.items()
-                    if cell
-                }
-            )
-            for row in csv.DictReader(file)
-        ]
+    return read_csv_records(BEACHES_PATH, BEACH_FORMAT).records
 
 
 def read_patrol_patterns() -> dict[str, PatrolPattern]:
@@ -96,8 +86,4 @@ async def reset_reports(
         | {"beach_id": stored_beach_ids[report.beach_id]}
         for report in SAMPLE_REPORTS
     ]
-    statement = insert(HazardReport)
-    new_values = {column: statement.excluded[column] for column in rows[0]}
-    await connection.execute(
-        statement.on_conflict_do_update(index_elements=[HazardReport.id], set_=new_values), rows
-    )
+    await upsert_rows(connection, HazardReport, rows)
