@@ -16,11 +16,12 @@ def load_dev_settings() -> Settings:
         "REDIS_KEY_PREFIX": "flagside-dev:",
         "PUBLISHER_API_KEY": DEV_PUBLISHER_KEY,
         "PHOTO_DIRECTORY": str(get_state_directory() / "photos"),
-        "OPERATOR_EMAILS": '["operator@flagside.example"]',
+        "OPERATOR_EMAILS": "operator@flagside.example",
         "MAIL_FROM": "alerts@flagside.example",
         "SMTP_HOST": "127.0.0.1",
         "SMTP_PORT": os.environ.get("MAIL_PORT", "1025"),
         "SMTP_SECURITY": "none",
+        "FORECAST_CREDIT": "Sample data",
     }
     for name, value in defaults.items():
         os.environ.setdefault(name, value)
