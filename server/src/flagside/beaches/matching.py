@@ -2,7 +2,7 @@
 
 import math
 from collections import defaultdict
-from collections.abc import Iterable, Iterator, Mapping
+from collections.abc import Iterable, Iterator, Mapping, Sequence
 from dataclasses import dataclass
 from itertools import product
 
@@ -23,6 +23,8 @@ class NamedPoint:
     name: str
     lat: float
     lng: float
+    # True if the beach data service gave the record, and False for open data.
+    is_published: bool = False
 
 
 @dataclass(frozen=True, slots=True, order=True)
@@ -36,39 +38,33 @@ class Match:
 
 def match_beaches(
     records: Iterable[NamedPoint],
-    stored_beaches: Iterable[NamedPoint],
+    stored_beaches: Sequence[NamedPoint],
     known_ids: Mapping[str, str],
-    *,
-    merges_pieces: bool,
 ) -> dict[str, str]:
     """Map each record id to the id of its beach; a new beach maps to its own id.
 
-    `known_ids` holds the matches by source id, which win. Records of one call are
-    distinct beaches, unless `merges_pieces`: maps split a beach into adjacent pieces.
+    `known_ids` holds the matches by source id, which win. Published records of one call are
+    always distinct beaches, but open data splits some beaches into adjacent pieces.
     """
-    piece_radius_km = PIECE_RADIUS_KM if merges_pieces else -math.inf
+    unknown_records = {record.id: record for record in records if record.id not in known_ids}
+    index = BeachIndex(stored_beaches)
     beach_ids = dict(known_ids)
-    unknown_records = sorted(
-        (record for record in records if record.id not in known_ids),
-        key=lambda record: record.id,
-    )
-
-    stored_index = BeachIndex(stored_beaches)
     claimed_ids = set(known_ids.values())
     for match, record_id in sorted(
         (match, record.id)
-        for record in unknown_records
-        for match in stored_index.find_matches(record)
+        for record in unknown_records.values()
+        for match in index.find_matches(record)
     ):
-        is_available = match.beach_id not in claimed_ids or match.distance_km <= piece_radius_km
-        if record_id not in beach_ids and is_available:
+        is_piece = (
+            not unknown_records[record_id].is_published and match.distance_km <= PIECE_RADIUS_KM
+        )
+        if record_id not in beach_ids and (is_piece or match.beach_id not in claimed_ids):
             beach_ids[record_id] = match.beach_id
             claimed_ids.add(match.beach_id)
 
-    new_records = [record for record in unknown_records if record.id not in beach_ids]
-    if merges_pieces:
-        return beach_ids | _merge_pieces(new_records)
-    return beach_ids | {record.id: record.id for record in new_records}
+    new_records = [unknown_records[key] for key in sorted(unknown_records) if key not in beach_ids]
+    beach_ids |= {record.id: record.id for record in new_records if record.is_published}
+    return beach_ids | _merge_pieces(record for record in new_records if not record.is_published)
 
 
 def _merge_pieces(records: Iterable[NamedPoint]) -> dict[str, str]:
@@ -94,24 +90,29 @@ class BeachIndex:
 
     def add_beach(self, beach: NamedPoint) -> None:
         keys = build_name_keys(beach.name)
-        for key in (keys.primary, *keys.alternatives):
+        for key in keys.list_index_keys():
             self._beaches[(key, *_get_grid_cell(beach))].append(beach)
 
     def find_matches(self, record: NamedPoint) -> Iterator[Match]:
+        if not self._beaches:
+            return
         keys = build_name_keys(record.name)
         for beach in self._find_candidates(keys, record):
-            beach_keys = build_name_keys(beach.name)
             distance_km = compute_distance_km(record, beach)
+            # The service lists the patrolled sections of a long beach under separate ids.
+            are_both_published = record.is_published and beach.is_published
+            if distance_km > (PIECE_RADIUS_KM if are_both_published else keys.radius_km):
+                continue
+            beach_keys = build_name_keys(beach.name)
             if keys.primary == beach_keys.primary:
-                if distance_km <= keys.radius_km:
-                    yield Match(False, distance_km, beach.id)
+                yield Match(False, distance_km, beach.id)
             elif distance_km <= SIMILAR_NAME_RADIUS_KM and keys.is_similar(beach_keys):
                 yield Match(True, distance_km, beach.id)
 
     def _find_candidates(self, keys: NameKeys, record: NamedPoint) -> set[NamedPoint]:
         row, column = _get_grid_cell(record)
         index_keys = product(
-            (keys.primary, *keys.alternatives),
+            keys.list_index_keys(),
             (row - 1, row, row + 1),
             (column - 1, column, column + 1),
         )

@@ -10,7 +10,12 @@ from sqlalchemy.orm import aliased
 from flagside.beaches.aliases import add_aliases
 from flagside.beaches.matching import NamedPoint, compute_distance_km
 from flagside.beaches.models import Beach, BeachAlias, BeachOrigin
-from flagside.beaches.profile_repository import PROFILE_COLUMN_NAMES, Row, lock_catalogue
+from flagside.beaches.profile_repository import (
+    PROFILE_COLUMN_NAMES,
+    Row,
+    lock_catalogue,
+    upsert_profile_rows,
+)
 from flagside.beaches.profile_schemas import remove_duplicates
 from flagside.beaches.repository import resolve_beach_id
 from flagside.errors import DomainError
@@ -72,8 +77,7 @@ async def merge_beaches(
             f"{MAX_MERGE_DISTANCE_KM} km needs --force"
         )
 
-    values = _combine_rows(kept, duplicate) | {"updated_at": now}
-    await connection.execute(update(Beach).where(Beach.id == kept["id"]).values(values))
+    await upsert_profile_rows(connection, [_combine_rows(kept, duplicate)], now)
     session_count = await _move_sessions(connection, kept["id"], duplicate["id"])
     reports, _aliases = [
         await connection.execute(
@@ -98,13 +102,14 @@ def _combine_rows(kept: Row, duplicate: Row) -> Row:
     primary, secondary = sorted(
         (kept, duplicate), key=lambda row: row["origin"] != BeachOrigin.SERVICE
     )
-    values = {name: primary[name] for name in PROFILE_COLUMN_NAMES if name != "id"}
+    values = {name: primary[name] for name in PROFILE_COLUMN_NAMES}
     for names in OPTIONAL_COLUMN_GROUPS:
         row = primary if any(primary[name] is not None for name in names) else secondary
         values |= {name: row[name] for name in names}
     hazards = primary["standing_hazards"] + secondary["standing_hazards"]
     end_dates = filter(None, (kept["roster_end_date"], duplicate["roster_end_date"]))
     return values | {
+        "id": kept["id"],
         "standing_hazards": remove_duplicates(hazards),
         "roster_end_date": max(end_dates, default=None),
     }

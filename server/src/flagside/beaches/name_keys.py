@@ -1,7 +1,9 @@
 """Reduces a beach name to keys that survive the spelling differences of sources."""
 
 import re
+from collections.abc import Sequence
 from dataclasses import dataclass
+from difflib import SequenceMatcher
 from functools import lru_cache
 
 from flagside.search.normalisation import normalise_name
@@ -11,7 +13,10 @@ LONG_BEACH_RADIUS_KM = 12.0
 DISTINCTIVE_NAME_RADIUS_KM = 6.0
 COMMON_NAME_RADIUS_KM = 2.5
 
-MIN_CONSONANT_COUNT = 5
+# Admits one wrong letter in a word of seven or more, or one missing letter in a shorter word.
+MIN_WORD_SIMILARITY = 0.85
+MIN_MISSPELT_WORD_LENGTH = 5
+AFFIX_LENGTH = 3
 
 COMPASS_WORDS = frozenset({"north", "south", "east", "west"})
 # Names that recur along the coast, often on neighbouring beaches.
@@ -21,71 +26,84 @@ COMMON_NAMES = (
     "pebble, pebbly, picnic, rocky, salmon, sandy, second, shell, shelly, short, "
     "south, sunset, surf, town, west, white, wreck"
 )
-# "Noosa Main Beach" is also known as "Noosa Beach" and, locally, as "Main Beach".
-TOWN_BEACH_WORDS = frozenset({"main", "surf", "town", "back", "front", "ocean"})
+# The other names of "<town> <word> Beach": Noosa Main Beach is also Main Beach and Noosa Beach.
+VARIANT_TEMPLATES_BY_LAST_WORD = {
+    "back": ("back", "{town} surf", "{town} ocean"),
+    "bay": ("{town}",),
+    "bluff": ("bluff",),
+    "city": ("city", "{town}"),
+    "front": ("front",),
+    "main": ("main", "{town}"),
+    "ocean": ("ocean", "{town} surf"),
+    "surf": ("surf",),
+    "town": ("town",),
+}
 
 
 @dataclass(frozen=True, slots=True)
 class NameKeys:
+    stems: tuple[str, ...]
     # Equal for spellings of one name, which match within `radius_km`.
     primary: str
     radius_km: float
-    # Primary keys of the shorter names that the same beach may have.
-    short_forms: tuple[str, ...]
-    # Equal for names that differ only in vowels; None if too short to be distinctive.
-    consonants: str | None
+    # The primary keys of other names that the same beach may have.
+    variants: tuple[str, ...]
 
-    @property
-    def alternatives(self) -> tuple[str, ...]:
-        return (*self.short_forms, self.consonants) if self.consonants else self.short_forms
+    def list_index_keys(self) -> set[str]:
+        """Equal or similar names share one of these: a typo leaves one end of a name intact."""
+        affixes = (f"{self.primary[:AFFIX_LENGTH]}*", f"*{self.primary[-AFFIX_LENGTH:]}")
+        return {self.primary, *self.variants, *affixes}
 
     def is_similar(self, other: "NameKeys") -> bool:
         return (
-            self.primary in other.short_forms
-            or other.primary in self.short_forms
-            or (self.consonants is not None and self.consonants == other.consonants)
+            self.primary in other.variants
+            or other.primary in self.variants
+            or _is_misspelling(self.stems, other.stems)
         )
 
 
 @lru_cache(maxsize=4096)
 def build_name_keys(name: str) -> NameKeys:
     words = normalise_name(name).split() or [name]
-    primary = _join_words(words)
-    consonants = re.sub("[aeiouy]", "", primary)
+    town = " ".join(words[:-1])
+    templates = VARIANT_TEMPLATES_BY_LAST_WORD.get(words[-1], ()) if town else ()
+    stems = _build_stems(words)
     return NameKeys(
-        primary=primary,
+        stems=stems,
+        primary="".join(stems),
         radius_km=_get_radius_km(words),
-        short_forms=_build_short_forms(words),
-        consonants=consonants if len(consonants) >= MIN_CONSONANT_COUNT else None,
+        variants=tuple(_build_key(template.format(town=town).split()) for template in templates),
     )
 
 
-def _join_words(words: list[str]) -> str:
+def _build_stems(words: Sequence[str]) -> tuple[str, ...]:
     """Fold "Shelley" with "Shelly", "Gordons" with "Gordon", and "North X" with "X North"."""
     ordered_words = sorted(words, key=lambda word: word in COMPASS_WORDS)
-    stems = (re.sub("ey$", "y", word.removesuffix("s") or word) for word in ordered_words)
-    return re.sub(r"([a-z])\1+", r"\1", "".join(stems))
+    return tuple(re.sub(r"(?<=..)s$|e(?=ys?$)|([a-z])(?=\1)", "", word) for word in ordered_words)
 
 
-def _build_short_forms(words: list[str]) -> tuple[str, ...]:
-    *leading_words, last_word = words
-    if not leading_words:
-        return ()
-    if last_word in ("bay", "cove"):
-        return (_join_words(leading_words),)
-    if last_word == "main":
-        return (_join_words(leading_words), _join_words([last_word]))
-    if last_word in TOWN_BEACH_WORDS:
-        return (_join_words([last_word]),)
-    return ()
+def _build_key(words: Sequence[str]) -> str:
+    return "".join(_build_stems(words))
 
 
-def _get_radius_km(words: list[str]) -> float:
+def _is_misspelling(first_stems: Sequence[str], second_stems: Sequence[str]) -> bool:
+    return len(first_stems) == len(second_stems) and all(
+        first == second
+        or (
+            min(len(first), len(second)) >= MIN_MISSPELT_WORD_LENGTH
+            and (first + second).isalpha()
+            and SequenceMatcher(None, first, second).ratio() >= MIN_WORD_SIMILARITY
+        )
+        for first, second in zip(first_stems, second_stems, strict=True)
+    )
+
+
+def _get_radius_km(words: Sequence[str]) -> float:
     if words[-1] == "mile" and words[0] not in ("half", "one", "two", "little"):
         return LONG_BEACH_RADIUS_KM
-    if _join_words(words) in COMMON_NAME_KEYS:
+    if _build_key(words) in COMMON_NAME_KEYS:
         return COMMON_NAME_RADIUS_KM
     return DISTINCTIVE_NAME_RADIUS_KM
 
 
-COMMON_NAME_KEYS = frozenset(_join_words(name.split()) for name in COMMON_NAMES.split(","))
+COMMON_NAME_KEYS = frozenset(_build_key(name.split()) for name in COMMON_NAMES.split(","))

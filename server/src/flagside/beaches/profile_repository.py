@@ -1,6 +1,7 @@
 """The SQL behind writes to beach profiles."""
 
 from collections.abc import Iterable, Sequence
+from datetime import datetime
 from typing import Any
 
 from sqlalchemy import Double, Text, any_, bindparam, case, func, select
@@ -9,10 +10,11 @@ from sqlalchemy.ext.asyncio import AsyncConnection
 
 from flagside.beaches.aliases import IDS
 from flagside.beaches.matching import GRID_CELL_DEG, NamedPoint
-from flagside.beaches.models import Beach
+from flagside.beaches.models import Beach, BeachOrigin
 from flagside.beaches.profile_schemas import BeachProfile
 from flagside.database import Base
 from flagside.places.models import Place, PlaceKind
+from flagside.search.normalisation import normalise_name
 from flagside.sql import build_constant, build_distance, build_radius_filter
 
 Row = dict[str, Any]
@@ -22,7 +24,7 @@ WRITE_BATCH_SIZE = 5000
 AREA_RADIUS_KM = 25
 NEAR_AREA_RADIUS_KM = 100
 REMOTE_AREA = "Remote coast"
-PROFILE_COLUMN_NAMES = (*BeachProfile.model_fields, "origin", "search_name", "tide_station_id")
+PROFILE_COLUMN_NAMES = (*BeachProfile.model_fields, "origin", "tide_station_id")
 
 
 async def lock_catalogue(connection: AsyncConnection) -> None:
@@ -46,9 +48,10 @@ async def list_match_candidates(
     """List the beaches in and around the bounding box of `points`."""
     if not points:
         return []
+    is_published = Beach.origin == BeachOrigin.SERVICE
     lats, lngs = [point.lat for point in points], [point.lng for point in points]
     result = await connection.execute(
-        select(Beach.id, Beach.name, Beach.lat, Beach.lng).where(
+        select(Beach.id, Beach.name, Beach.lat, Beach.lng, is_published).where(
             Beach.lat.between(min(lats) - GRID_CELL_DEG, max(lats) + GRID_CELL_DEG),
             Beach.lng.between(min(lngs) - GRID_CELL_DEG, max(lngs) + GRID_CELL_DEG),
         )
@@ -87,12 +90,27 @@ async def derive_areas(connection: AsyncConnection, rows: Sequence[Row]) -> list
     return list(await connection.scalars(statement.order_by(points.c.ordinal)))
 
 
+async def upsert_profile_rows(
+    connection: AsyncConnection, rows: Sequence[Row], now: datetime
+) -> None:
+    for start in range(0, len(rows), WRITE_BATCH_SIZE):
+        batch = rows[start : start + WRITE_BATCH_SIZE]
+        await upsert_rows(connection, Beach, [_add_derived_columns(row, now) for row in batch])
+
+
+def _add_derived_columns(row: Row, now: datetime) -> Row:
+    return row | {
+        "search_name": normalise_name(row["name"]),
+        "search_area": normalise_name(row["area"]),
+        "updated_at": now,
+    }
+
+
 async def upsert_rows(connection: AsyncConnection, model: type[Base], rows: Sequence[Row]) -> None:
     """Insert `rows`, or update by id the columns that they have. All have the same keys."""
-    for start in range(0, len(rows), WRITE_BATCH_SIZE):
+    if rows:
         statement = insert(model)
         updates = {name: statement.excluded[name] for name in rows[0] if name != "id"}
         await connection.execute(
-            statement.on_conflict_do_update(index_elements=["id"], set_=updates),
-            rows[start : start + WRITE_BATCH_SIZE],
+            statement.on_conflict_do_update(index_elements=["id"], set_=updates), rows
         )

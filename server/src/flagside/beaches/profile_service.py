@@ -16,7 +16,6 @@ from flagside.beaches.profile_repository import Row
 from flagside.beaches.profile_schemas import BeachProfile
 from flagside.beaches.territory import OUTSIDE_COVERAGE_MESSAGE, STATE_BY_TIMEZONE, find_timezone
 from flagside.beaches.write_errors import InvalidRecordsError, RecordError
-from flagside.search.normalisation import normalise_name
 from flagside.tides.assignment import select_default_station_id
 
 NEW_BEACH_FIELD_NAMES = ("name", "lat", "lng")
@@ -63,9 +62,7 @@ async def upsert_beach_profiles(
     ]
     await _fill_areas(connection, [row for row in rows if row["area"] is None])
     changed_rows = [row for row in rows if row != stored_rows.get(row["id"])]
-    for row in changed_rows:
-        row["updated_at"] = now
-    await repository.upsert_rows(connection, Beach, changed_rows)
+    await repository.upsert_profile_rows(connection, changed_rows, now)
 
     new_aliases = {
         profile_id: beach_id
@@ -91,11 +88,9 @@ async def refresh_derived_areas(connection: AsyncConnection, *, now: datetime) -
     rows = list((await repository.get_profile_rows(connection, ids)).values())
     areas = await repository.derive_areas(connection, rows)
     changed_rows = [
-        row | {"area": area, "updated_at": now}
-        for row, area in zip(rows, areas, strict=True)
-        if area != row["area"]
+        row | {"area": area} for row, area in zip(rows, areas, strict=True) if area != row["area"]
     ]
-    await repository.upsert_rows(connection, Beach, changed_rows)
+    await repository.upsert_profile_rows(connection, changed_rows, now)
     return len(changed_rows)
 
 
@@ -112,17 +107,11 @@ def _validate_profiles(profiles: Sequence[BeachProfile], known_ids: Mapping[str,
             for name in NEW_BEACH_FIELD_NAMES
             if getattr(profile, name) is None
         ]
-        point = _get_point(profile)
-        if point and not profile.timezone and not find_timezone(point.lat, point.lng):
+        lat, lng = profile.lat, profile.lng
+        if lat and lng and not profile.timezone and not find_timezone(lat, lng):
             errors.append(RecordError(index, "lat", OUTSIDE_COVERAGE_MESSAGE))
     if errors:
         raise InvalidRecordsError(errors)
-
-
-def _get_point(profile: BeachProfile) -> NamedPoint | None:
-    if profile.name is None or profile.lat is None or profile.lng is None:
-        return None
-    return NamedPoint(profile.id, profile.name, profile.lat, profile.lng)
 
 
 async def _match_profiles(
@@ -132,14 +121,12 @@ async def _match_profiles(
     origin: BeachOrigin,
 ) -> dict[str, str]:
     points = [
-        point
-        for profile in profiles
-        if profile.id not in known_ids and (point := _get_point(profile))
+        NamedPoint(item.id, item.name, item.lat, item.lng, origin == BeachOrigin.SERVICE)
+        for item in profiles
+        if item.id not in known_ids and item.name and item.lat and item.lng
     ]
     candidates = await repository.list_match_candidates(connection, points)
-    return match_beaches(
-        points, candidates, known_ids, merges_pieces=origin == BeachOrigin.OPEN_DATA
-    )
+    return match_beaches(points, candidates, known_ids)
 
 
 async def _select_writer_ids(
@@ -183,7 +170,6 @@ def _build_row(
         "id": beach_id,
         "origin": origin,
         "standing_hazards": row["standing_hazards"] or [],
-        "search_name": normalise_name(row["name"]),
         "tide_station_id": select_default_station_id(row["lat"], row["lng"]),
     }
 

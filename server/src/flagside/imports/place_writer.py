@@ -16,7 +16,7 @@ from flagside.imports.inland import classify_inland
 from flagside.places.models import Place, PlaceKind
 from flagside.search.normalisation import normalise_name, split_words
 
-COLUMN_NAMES = (*PlaceRecord.model_fields, "search_name", "is_coastal")
+COLUMN_NAMES = (*PlaceRecord.model_fields, "is_coastal")
 TOWN_RADIUS_KM = 25
 # A region's point is anywhere inside it.
 REGION_RADIUS_KM = 200
@@ -74,7 +74,7 @@ async def upsert_places(
     ]
     await _fill_coastal_flags(connection, rows)
     changed_rows = [row for row in rows if row != stored_rows.get(row["id"])]
-    await upsert_rows(connection, Place, changed_rows)
+    await _write_rows(connection, changed_rows)
     updated_count = sum(row["id"] in stored_rows for row in changed_rows)
     return PlaceWriteResult(
         len(changed_rows) - updated_count, updated_count, len(rows) - len(changed_rows)
@@ -96,7 +96,7 @@ async def add_missing_places(
             new_rows.append(_build_row(record, None))
             index.add_row(new_rows[-1])
     await _fill_coastal_flags(connection, new_rows)
-    await upsert_rows(connection, Place, new_rows)
+    await _write_rows(connection, new_rows)
     return PlaceWriteResult(len(new_rows), 0, len(records) - len(new_rows))
 
 
@@ -133,7 +133,6 @@ def _build_row(record: PlaceRecord, stored_row: Row | None) -> Row:
         "id": stored["id"] or record.id,
         "timezone": timezone,
         "state": record.state or stored["state"] or STATE_BY_TIMEZONE[str(timezone)],
-        "search_name": normalise_name(record.name),
         "is_coastal": None if has_moved else stored["is_coastal"],
     }
 
@@ -143,3 +142,8 @@ async def _fill_coastal_flags(connection: AsyncConnection, rows: Sequence[Row]) 
     flags = await classify_inland(connection, [(row["lat"], row["lng"]) for row in unknown_rows])
     for row, is_inland in zip(unknown_rows, flags, strict=True):
         row["is_coastal"] = not is_inland
+
+
+async def _write_rows(connection: AsyncConnection, rows: Sequence[Row]) -> None:
+    searchable_rows = [row | {"search_name": normalise_name(row["name"])} for row in rows]
+    await upsert_rows(connection, Place, searchable_rows)
