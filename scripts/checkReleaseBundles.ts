@@ -15,13 +15,17 @@ const FORBIDDEN_SOURCES = [
   /node_modules\/(react-native-web|react-dom|maplibre-gl|@testing-library)\//,
 ];
 
+function runCommand(executable: string, args: string[]): void {
+  execFileSync(executable, args, { stdio: ['ignore', 'ignore', 'inherit'] });
+}
+
 function getCompilerPath(): string {
   const directory = process.platform === 'darwin' ? 'osx-bin' : 'linux64-bin';
   return `node_modules/hermes-compiler/hermesc/${directory}/hermesc`;
 }
 
 function buildBundle(platform: string, bundlePath: string): void {
-  execFileSync('react-native', [
+  runCommand('react-native', [
     'bundle',
     '--entry-file=index.js',
     '--dev=false',
@@ -36,7 +40,7 @@ function buildBundle(platform: string, bundlePath: string): void {
 /** Returns the size in bytes of the bytecode, without debug information. */
 function compileBundle(bundlePath: string): number {
   const bytecodePath = `${bundlePath}.hbc`;
-  execFileSync(getCompilerPath(), [
+  runCommand(getCompilerPath(), [
     '-O',
     '-w',
     '-emit-binary',
@@ -61,15 +65,22 @@ function reportFailure(message: string): void {
   process.exitCode = 1;
 }
 
-function checkPlatform(platform: string): void {
-  const bundlePath = `${OUTPUT_DIRECTORY}/${platform}.bundle`;
-  buildBundle(platform, bundlePath);
-
+function checkBytecodeSize(platform: string, bundlePath: string): void {
+  if (process.platform === 'linux' && process.arch !== 'x64') {
+    console.warn(`${platform}: size not checked; hermesc needs x64 on Linux`);
+    return;
+  }
   const sizeBytes = compileBundle(bundlePath);
   console.log(`${platform}: ${(sizeBytes / 1e6).toFixed(2)} MB of bytecode`);
   if (sizeBytes > MAX_BYTECODE_BYTES) {
     reportFailure(`${platform}: exceeds ${MAX_BYTECODE_BYTES} bytes`);
   }
+}
+
+function checkPlatform(platform: string): void {
+  const bundlePath = `${OUTPUT_DIRECTORY}/${platform}.bundle`;
+  buildBundle(platform, bundlePath);
+  checkBytecodeSize(platform, bundlePath);
   for (const source of findForbiddenSources(`${bundlePath}.map`)) {
     reportFailure(`${platform}: the release bundle contains ${source}`);
   }

@@ -26,7 +26,7 @@ function createServerCommand(
     env: {
       DATABASE_URL: settings.databaseUrl.href,
       REDIS_URL: settings.redisUrl.href,
-      REDIS_KEY_PREFIX: settings.name,
+      REDIS_KEY_PREFIX: `${settings.name}:`,
       DEV_STATE_DIRECTORY: getStateDirectory(settings),
       FORECAST_API_URL: `${forecastProvider}/v1/forecast`,
       MARINE_API_URL: `${forecastProvider}/v1/marine`,
