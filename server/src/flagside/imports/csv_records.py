@@ -65,7 +65,8 @@ def describe_validation_error(error: ValidationError) -> dict[str, str]:
             if detail["input"] is None
             else detail["msg"].removeprefix("Value error, ")
         )
-        for detail in error.errors()
+        # A union reports one error per member; the first member is the informative one.
+        for detail in reversed(error.errors())
     }
 
 
