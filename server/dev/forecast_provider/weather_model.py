@@ -34,7 +34,7 @@ FRONT_CYCLE = (
     WeatherPattern(-1, 0.25, 0.05, 0, -1, 1, 4, 1.1, 10),
     WeatherPattern(1, 0.05, 0, 0, 0, -1.5, 6, 0.8, 9),
     WeatherPattern(5, 0.2, 0.05, 0.2, 6.5, -2.5, 0, 0.7, 8),
-    WeatherPattern(2, 0.7, 0.6, 1, 1, -3, 2, 1.0, 7),
+    WeatherPattern(2, 0.6, 0.4, 1, 1, -3, 2, 1.0, 7),
     WeatherPattern(-4, 0.9, 0.7, 0, -2, 14, 0, 2.3, 10),
     WeatherPattern(-3, 0.55, 0.35, 0, -3, 5, 1.5, 2.5, 13),
 )
@@ -60,9 +60,11 @@ class WeatherModel:
         wind_ms, wind_from_deg = self._compute_wind()
         temperature_c = self._compute_temperature_c()
         cloud_fraction = _clamp(pattern.cloud_fraction + 0.25 * self._sample_noise("cloud", 5))
-        rain_chance = _clamp(pattern.rain_chance + 0.3 * pattern.instability * self._peak_at(16, 3))
+        rain_chance = _clamp(
+            pattern.rain_chance + 0.45 * pattern.instability * self._peak_at(16, 3)
+        )
         rain_excess = rain_chance - 0.5 + 0.3 * self._sample_noise("rain", 3)
-        rain_mm = max(0, rain_excess) * (3 + 9 * pattern.instability)
+        rain_mm = max(0, rain_excess) * (2 + 8 * pattern.instability)
         is_storm = pattern.instability * self._peak_at(16, 3) > THUNDERSTORM_MIN_INSTABILITY
         sun_elevation_deg = elevation(Observer(self._lat, self._lng), self._time)
         # The provider's UV is the mean of the preceding hour.
@@ -105,7 +107,9 @@ class WeatherModel:
     def _interpolate_pattern(self) -> WeatherPattern:
         # Fronts travel east, so the cycle is a day further on for each 9° to the west.
         day, fraction = divmod(self._solar_days - 0.5 - self._lng // 9, 1)
-        before, after = (astuple(FRONT_CYCLE[int(day + step) % 6]) for step in (0, 1))
+        before, after = (
+            astuple(FRONT_CYCLE[int(day + step) % len(FRONT_CYCLE)]) for step in (0, 1)
+        )
         return WeatherPattern(
             *(_interpolate(a, b, fraction) for a, b in zip(before, after, strict=True))
         )
@@ -123,7 +127,9 @@ class WeatherModel:
     def _compute_wind(self) -> tuple[float, float]:
         """Return the speed in m/s and the bearing that the wind comes from."""
         # As complex numbers (north + i·east), velocities have their bearing as their phase.
-        frontal = complex(self._pattern.wind_north_ms, self._pattern.wind_east_ms)
+        # Hot winds blow from the interior, so the west coast mirrors the east coast.
+        seaward_sign = -1 if self._lng < WEST_COAST_LNG else 1
+        frontal = complex(self._pattern.wind_north_ms, seaward_sign * self._pattern.wind_east_ms)
         trade = cmath.rect(4.5, math.radians(305))
         sea_breeze = cmath.rect(
             self._pattern.sea_breeze_ms * self._peak_at(15, 4),

@@ -46,6 +46,8 @@ async def test_beaches_in_one_cell_share_its_data(rows, provider, get_conditions
 async def test_100_simultaneous_requests_to_two_workers_make_one_call_per_endpoint(
     client, second_worker_client, provider
 ):
+    provider.set_reply(Reply(build_hourly_body(NOW, {"temperature_2m": ("°C", [20])})))
+
     responses = await asyncio.gather(
         *(
             worker.get("/beaches/bondi-beach/conditions")

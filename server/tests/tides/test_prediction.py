@@ -7,6 +7,7 @@ import pytest
 from hypothesis import given, settings
 from hypothesis import strategies as st
 
+from flagside.tides.assignment import select_default_station_id
 from flagside.tides.prediction import estimate_tide, predict_station_tide
 from flagside.tides.stations import get_stations
 
@@ -31,7 +32,18 @@ def test_station_event_matches_the_published_darwin_table():
     assert low.height_m == pytest.approx(1.54, abs=0.1)
 
 
-@settings(max_examples=40, derandomize=True, deadline=None)
+def test_high_water_reaches_st_kilda_about_three_hours_after_rye_ocean_beach():
+    def list_high_times(lat, lng):
+        events = predict_station_tide(select_default_station_id(lat, lng), START, END).events
+        return [event.time for event in events if event.kind == "high"]
+
+    rye_high = list_high_times(-38.402, 144.802)[2]
+    st_kilda_high = next(time for time in list_high_times(-37.868, 144.973) if time > rye_high)
+
+    assert timedelta(hours=2) < st_kilda_high - rye_high < timedelta(hours=4)
+
+
+@settings(max_examples=40)
 @given(st.sampled_from(sorted(get_stations())), st.integers(0, 3650))
 def test_station_events_alternate_and_enclose_the_period(station_id, day_offset):
     start, end = START + timedelta(days=day_offset), END + timedelta(days=day_offset)

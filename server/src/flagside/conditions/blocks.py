@@ -36,21 +36,19 @@ class BlockBuilder:
     provider_credit: Credit | None
 
     def build_forecast(self, entry: CacheEntry | None) -> ForecastBlock | MissingBlock:
-        if entry and (snapshot := entry.snapshot):
-            points = snapshot.data.forecast_points
-            if items := [point for point in points if self.window.overlaps_hour(point.time)]:
-                return ForecastBlock(
-                    fetched_at=snapshot.fetched_at, credit=self.provider_credit, items=items
-                )
+        snapshot = entry.snapshot if entry else None
+        if snapshot and (items := self.window.select_points(snapshot.data.forecast_points)):
+            return ForecastBlock(
+                fetched_at=snapshot.fetched_at, credit=self.provider_credit, items=items
+            )
         return self._build_missing(entry)
 
     def build_swell(self, entry: CacheEntry | None) -> SwellBlock | MissingBlock:
-        if entry and (snapshot := entry.snapshot):
-            points = snapshot.data.swell_points
-            if items := [point for point in points if self.window.overlaps_hour(point.time)]:
-                return SwellBlock(
-                    fetched_at=snapshot.fetched_at, credit=self.provider_credit, items=items
-                )
+        snapshot = entry.snapshot if entry else None
+        if snapshot and (items := self.window.select_points(snapshot.data.swell_points)):
+            return SwellBlock(
+                fetched_at=snapshot.fetched_at, credit=self.provider_credit, items=items
+            )
         return self._build_missing(entry)
 
     def build_tide(self, marine_entry: CacheEntry | None) -> TideBlock | MissingBlock:

@@ -2,6 +2,7 @@
 
 from dataclasses import dataclass
 from datetime import datetime, timedelta
+from functools import cached_property
 from typing import NamedTuple
 
 from flagside.conditions.cells import GridCell
@@ -17,8 +18,14 @@ class CacheKey(NamedTuple):
 
 @dataclass(frozen=True)
 class Snapshot:
-    data: ProviderData
+    """A stored response. Parsing is the main cost of a read, so it happens on first use."""
+
+    payload: str
     fetched_at: datetime
+
+    @cached_property
+    def data(self) -> ProviderData:
+        return ProviderData.model_validate_json(self.payload)
 
 
 @dataclass(frozen=True)

@@ -14,7 +14,8 @@ class ForecastCacheEntry(Base):
     lat_index: Mapped[int] = mapped_column(SmallInteger, primary_key=True)
     lng_index: Mapped[int] = mapped_column(SmallInteger, primary_key=True)
     endpoint: Mapped[str] = mapped_column(primary_key=True)
-    # ProviderData as JSON. It is text because it is only ever read whole.
+    # ProviderData as JSON, only ever read whole. A migration must empty this table when
+    # ProviderData gains a required field.
     payload: Mapped[str | None]
     fetched_at: Mapped[datetime | None]
     # The end of the payload's freshness, or of the backoff after a failure.

@@ -69,7 +69,7 @@ class Refresher:
                 connection,
                 entry.key,
                 # An outage of the provider's model answers with nulls, so earlier data is kept.
-                snapshot=None if data.is_empty else Snapshot(data, now),
+                snapshot=None if data.is_empty else Snapshot(data.model_dump_json(), now),
                 consecutive_failure_count=0,
                 refresh_due_at=now + timedelta(minutes=self.settings.forecast_max_age_minutes),
             )

@@ -11,7 +11,7 @@ from flagside.beaches.errors import BeachNotFoundError
 from flagside.beaches.models import Beach
 from flagside.beaches.repository import CURRENT_ID
 from flagside.conditions.cells import GridCell
-from flagside.conditions.endpoints import Endpoint, ProviderData
+from flagside.conditions.endpoints import Endpoint
 from flagside.conditions.entries import CacheEntry, CacheKey, Snapshot
 from flagside.conditions.models import ForecastCacheEntry as Entry
 
@@ -133,9 +133,7 @@ async def complete_attempt(
         )
     )
     if snapshot is not None:
-        statement = statement.values(
-            payload=snapshot.data.model_dump_json(), fetched_at=snapshot.fetched_at
-        )
+        statement = statement.values(payload=snapshot.payload, fetched_at=snapshot.fetched_at)
     await connection.execute(statement)
 
 
@@ -152,12 +150,9 @@ def _build_key_filter(key: CacheKey) -> ColumnElement[bool]:
 
 
 def _build_entry(row: Row[Any]) -> CacheEntry:
-    snapshot = None
-    if row.payload is not None:
-        snapshot = Snapshot(ProviderData.model_validate_json(row.payload), row.fetched_at)
     return CacheEntry(
         key=CacheKey(GridCell(row.lat_index, row.lng_index), Endpoint(row.endpoint)),
-        snapshot=snapshot,
+        snapshot=None if row.payload is None else Snapshot(row.payload, row.fetched_at),
         refresh_due_at=row.refresh_due_at,
         last_viewed_at=row.last_viewed_at,
         attempt_count=row.attempt_count,

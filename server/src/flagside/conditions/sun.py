@@ -2,6 +2,7 @@
 
 from contextlib import suppress
 from datetime import UTC
+from functools import lru_cache
 
 from astral import Observer
 from astral.sun import sunrise, sunset
@@ -10,6 +11,7 @@ from flagside.conditions.schemas import SunTimes
 from flagside.conditions.window import ForecastWindow
 
 
+@lru_cache(maxsize=1024)
 def compute_sun_times(lat: float, lng: float, window: ForecastWindow) -> list[SunTimes]:
     """Return the sun times of each local date of `window` on which the sun rises and sets."""
     observer = Observer(lat, lng)

@@ -1,8 +1,15 @@
 """The period that a conditions response covers."""
 
+from bisect import bisect_left, bisect_right
 from dataclasses import dataclass
 from datetime import UTC, date, datetime, time, timedelta
+from operator import attrgetter
+from typing import TypeVar
 from zoneinfo import ZoneInfo
+
+from flagside.conditions.schemas import ForecastPoint, SwellPoint
+
+PointT = TypeVar("PointT", ForecastPoint, SwellPoint)
 
 DAY_COUNT = 7
 POINT_DURATION = timedelta(hours=1)
@@ -17,9 +24,13 @@ class ForecastWindow:
     start: datetime
     end: datetime
 
-    def overlaps_hour(self, hour_start: datetime) -> bool:
-        """In a half-hour zone this includes the hour that begins at 23:30 before `start`."""
-        return self.start - POINT_DURATION < hour_start < self.end
+    def select_points(self, points: list[PointT]) -> list[PointT]:
+        """Return those of the ascending `points` whose hour overlaps the window.
+
+        In a half-hour zone, the first begins at 23:30 before `start`.
+        """
+        first_index = bisect_right(points, self.start - POINT_DURATION, key=attrgetter("time"))
+        return points[first_index : bisect_left(points, self.end, key=attrgetter("time"))]
 
 
 def build_forecast_window(now: datetime, timezone: str) -> ForecastWindow:
