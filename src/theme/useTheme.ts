@@ -1,5 +1,10 @@
 import { useColorScheme, type ViewStyle } from 'react-native';
-import { darkPalette, lightPalette, type Palette } from './palettes';
+import {
+  darkPalette,
+  lightPalette,
+  type ColorRole,
+  type Palette,
+} from './palettes';
 
 export interface Theme {
   isDark: boolean;
@@ -17,4 +22,12 @@ const darkTheme: Theme = { isDark: true, colors: darkPalette, cardShadow: {} };
 
 export function useTheme(): Theme {
   return useColorScheme() === 'dark' ? darkTheme : lightTheme;
+}
+
+/** A role in the current palette, or a fixed colour such as a brand colour. */
+export type Color = ColorRole | `#${string}`;
+
+export function useColor(color: Color): string {
+  const { colors } = useTheme();
+  return color.startsWith('#') ? color : colors[color as ColorRole];
 }

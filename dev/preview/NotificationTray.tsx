@@ -1,0 +1,5 @@
+import type { FakePushService } from '../fakes/FakePushService';
+
+export function NotificationTray(_props: { push: FakePushService }): null {
+  return null;
+}

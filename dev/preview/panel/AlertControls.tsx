@@ -1,0 +1,5 @@
+import type { PreviewControls } from '../PreviewControls';
+
+export function AlertControls(_props: { controls: PreviewControls }): null {
+  return null;
+}

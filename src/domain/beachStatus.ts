@@ -1,0 +1,37 @@
+import type { BeachSummary } from './beach';
+import { getHighestRank, type ReportRank } from './hazardReports';
+import { describePatrolStatus } from './patrolLabels';
+import { getPatrolStatus, type PatrolKind } from './patrolStatus';
+import type { TimeStyle } from './timeLabels';
+
+/** Everything about a beach that changes with the clock, as plain values. */
+export interface BeachStatus {
+  patrolKind: PatrolKind;
+  patrolText: string;
+  reportRank: ReportRank | null;
+  isClosed: boolean;
+  /** True while the beach is patrolled and not closed. */
+  hasFlags: boolean;
+}
+
+export function getBeachStatus(
+  beach: BeachSummary,
+  nowMs: number,
+  style: TimeStyle = 'short',
+): BeachStatus {
+  const patrolStatus = getPatrolStatus(beach, nowMs);
+  const reportRank = getHighestRank(beach.activeReports, nowMs);
+  const isClosed = reportRank === 'closure';
+  return {
+    patrolKind: patrolStatus.kind,
+    patrolText: describePatrolStatus(patrolStatus, beach.zone, nowMs, style),
+    reportRank,
+    isClosed,
+    hasFlags: patrolStatus.kind === 'now' && !isClosed,
+  };
+}
+
+/** The "Patrolled only" rule: open, and patrolled now or later today. */
+export function isPatrolledToday(status: BeachStatus): boolean {
+  return status.patrolKind !== 'none' && !status.isClosed;
+}

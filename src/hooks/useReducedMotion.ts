@@ -1,0 +1,22 @@
+import { createContext, useContext, useEffect, useState } from 'react';
+import { AccessibilityInfo } from 'react-native';
+
+export const ReducedMotionContext = createContext(false);
+
+/** Follows the system setting. `App` shares the result through the context. */
+export function useReducedMotionSetting(): boolean {
+  const [isReduced, setIsReduced] = useState(false);
+  useEffect(() => {
+    AccessibilityInfo.isReduceMotionEnabled().then(setIsReduced);
+    const subscription = AccessibilityInfo.addEventListener(
+      'reduceMotionChanged',
+      setIsReduced,
+    );
+    return () => subscription.remove();
+  }, []);
+  return isReduced;
+}
+
+export function useReducedMotion(): boolean {
+  return useContext(ReducedMotionContext);
+}

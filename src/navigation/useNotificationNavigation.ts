@@ -1,0 +1,2 @@
+/** Opens the beach of a tapped notification. */
+export function useNotificationNavigation(): void {}

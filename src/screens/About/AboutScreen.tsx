@@ -1,0 +1,11 @@
+import type { JSX } from 'react';
+import { Screen } from '../../components/Screen';
+import { ScreenTitle } from '../../components/ScreenTitle';
+
+export function AboutScreen(): JSX.Element {
+  return (
+    <Screen>
+      <ScreenTitle title="About" />
+    </Screen>
+  );
+}

@@ -1,0 +1,80 @@
+import { observer } from 'mobx-react-lite';
+import { StyleSheet, View } from 'react-native';
+import { Icon } from '../../../components/Icon';
+import { PatrolFlagIcon } from '../../../components/PatrolFlag';
+import { Text } from '../../../components/Text';
+import { Touchable } from '../../../components/Touchable';
+import type { BeachSummary } from '../../../domain/beach';
+import { getBeachStatus } from '../../../domain/beachStatus';
+import { formatDistance, getDistanceKm } from '../../../domain/position';
+import { useClockValue } from '../../../hooks/useClockValue';
+import { useOpenBeach } from '../../../hooks/useOpenBeach';
+import { radius, spacing, useTheme } from '../../../theme';
+
+interface Props {
+  beach: BeachSummary;
+  alternative: BeachSummary;
+}
+
+/** Offers `alternative` while `beach` is closed or has no flags up. */
+export const AlternativeBeachCard = observer(function AlternativeBeachCard({
+  beach,
+  alternative,
+}: Props) {
+  const { colors } = useTheme();
+  const openBeach = useOpenBeach();
+  const own = useClockValue((nowMs) => getBeachStatus(beach, nowMs));
+  const { hasFlags, patrolText } = useClockValue((nowMs) =>
+    getBeachStatus(alternative, nowMs),
+  );
+  // While neither is patrolled, a beach with a patrol to come is as good.
+  const isAsGood =
+    !hasFlags && !own.isClosed && own.patrolKind === 'laterToday';
+  if (own.hasFlags || isAsGood) {
+    return null;
+  }
+
+  const color = hasFlags ? 'patrolled' : 'notice';
+  const backgroundColor = hasFlags ? colors.patrolledFill : colors.noticeFill;
+  const eyebrow = hasFlags
+    ? 'Nearest open, patrolled beach'
+    : 'Nearest beach with a patrol to come';
+  const distance = formatDistance(getDistanceKm(beach, alternative));
+  const title = `${alternative.name} · ${distance}`;
+
+  return (
+    <Touchable
+      label={`${eyebrow}: ${title}. ${patrolText}`}
+      onPress={() => openBeach(alternative)}
+      style={[styles.card, { backgroundColor }]}
+    >
+      {hasFlags ? (
+        <PatrolFlagIcon size={26} />
+      ) : (
+        <Icon name="clock-outline" size={26} color={color} />
+      )}
+      <View style={styles.text}>
+        <Text variant="caption" color={color}>
+          {eyebrow}
+        </Text>
+        <Text variant="heading">{title}</Text>
+        <Text variant="caption" color="textSecondary">
+          {patrolText}
+        </Text>
+      </View>
+      <Icon name="chevron-right" size={24} color={color} />
+    </Touchable>
+  );
+});
+
+const styles = StyleSheet.create({
+  card: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingVertical: spacing.md,
+    paddingHorizontal: spacing.lg,
+    borderRadius: radius.card,
+  },
+  text: { flex: 1 },
+});

@@ -1,0 +1,81 @@
+import { makeAutoObservable, observableRef } from 'mobx';
+import { SECOND_MS } from '../domain/durations';
+import { getDistanceKm, type Position } from '../domain/position';
+import type {
+  LocationFix,
+  LocationResult,
+  LocationService,
+} from '../services/LocationService';
+
+export const LOCATION_TIMEOUT_MS = 20 * SECOND_MS;
+const APPROXIMATE_ACCURACY_M = 5000;
+
+export type LocationStatus =
+  'idle' | 'prompting' | 'locating' | LocationResult['status'];
+
+export class LocationStore {
+  /** The outcome of the latest attempt, or the step that it has reached. */
+  status: LocationStatus = 'idle';
+  /** The last position. It outlives a timeout, but not a denial. */
+  fix: LocationFix | null = null;
+  private pendingAttempt: Promise<void> | null = null;
+
+  constructor(private readonly location: LocationService) {
+    makeAutoObservable<this, 'location' | 'pendingAttempt'>(this, {
+      fix: observableRef,
+      location: false,
+      pendingAttempt: false,
+    });
+  }
+
+  get isApproximate(): boolean {
+    return this.fix !== null && this.fix.accuracyM > APPROXIMATE_ACCURACY_M;
+  }
+
+  getDistanceKm(position: Position): number | null {
+    return this.fix && getDistanceKm(this.fix, position);
+  }
+
+  /** Updates `fix`. Only the first call of a launch asks for permission. */
+  locate(): Promise<void> {
+    this.pendingAttempt ??= this.runAttempt().finally(() => {
+      this.pendingAttempt = null;
+    });
+    return this.pendingAttempt;
+  }
+
+  private async runAttempt(): Promise<void> {
+    if (this.status === 'idle') {
+      this.setStatus('prompting');
+      await this.location.requestPermission();
+    }
+    this.setStatus('locating');
+    this.applyResult(await this.getFixWithTimeout());
+  }
+
+  private getFixWithTimeout(): Promise<LocationResult> {
+    return new Promise((resolve) => {
+      const timeoutId = setTimeout(
+        () => resolve({ status: 'unavailable' }),
+        LOCATION_TIMEOUT_MS,
+      );
+      this.location.getCurrentFix().then((result) => {
+        clearTimeout(timeoutId);
+        resolve(result);
+      });
+    });
+  }
+
+  private setStatus(status: LocationStatus): void {
+    this.status = status;
+  }
+
+  private applyResult(result: LocationResult): void {
+    this.status = result.status;
+    if (result.status === 'located') {
+      this.fix = result.fix;
+    } else if (result.status === 'denied') {
+      this.fix = null;
+    }
+  }
+}

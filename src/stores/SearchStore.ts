@@ -1,0 +1,5 @@
+import type { CoreStores } from './CoreStores';
+
+export class SearchStore {
+  constructor(readonly core: CoreStores) {}
+}

@@ -1,0 +1,5 @@
+import { View } from 'react-native';
+
+export function BeachMap() {
+  return <View testID="beach-map" />;
+}

@@ -1,0 +1,6 @@
+import { View } from 'react-native';
+
+/** Tests call `fireEvent(picker, 'confirm', date)`. */
+export function DateTimePicker() {
+  return <View testID="date-time-picker" />;
+}
