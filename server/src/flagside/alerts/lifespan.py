@@ -8,6 +8,14 @@ from flagside.alerts.connections import ConnectionRegistry
 from flagside.alerts.subscriber import EventSubscriber
 from flagside.task_queue import create_task_queue
 
+CANCEL_RETRY_INTERVAL_S = 0.05
+
+
+async def cancel_task(task: asyncio.Task[None]) -> None:
+    # redis-py writes through asyncio.wait_for, which before Python 3.12 can lose a cancellation.
+    while task.cancel():
+        await asyncio.wait([task], timeout=CANCEL_RETRY_INTERVAL_S)
+
 
 @asynccontextmanager
 async def manage_alerts(app: FastAPI) -> AsyncIterator[None]:
@@ -20,6 +28,5 @@ async def manage_alerts(app: FastAPI) -> AsyncIterator[None]:
     try:
         yield
     finally:
-        subscriber_task.cancel()
-        await asyncio.wait([subscriber_task])
+        await cancel_task(subscriber_task)
         state.task_queue.close()
