@@ -1,4 +1,5 @@
 import {
+  getRedisKeyPrefix,
   getStateDirectory,
   getUrls,
   PROJECT_DIRECTORY,
@@ -26,7 +27,7 @@ function createServerCommand(
     env: {
       DATABASE_URL: settings.databaseUrl.href,
       REDIS_URL: settings.redisUrl.href,
-      REDIS_KEY_PREFIX: `${settings.name}:`,
+      REDIS_KEY_PREFIX: getRedisKeyPrefix(settings),
       DEV_STATE_DIRECTORY: getStateDirectory(settings),
       FORECAST_API_URL: `${forecastProvider}/v1/forecast`,
       MARINE_API_URL: `${forecastProvider}/v1/marine`,

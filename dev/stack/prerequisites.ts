@@ -2,6 +2,7 @@ import { existsSync } from 'node:fs';
 import path from 'node:path';
 import { isPostgisAvailable } from './database';
 import { isListening } from './ports';
+import { pingRedis } from './redis';
 import {
   LOOPBACK_HOST,
   SERVER_DIRECTORY,
@@ -9,10 +10,14 @@ import {
 } from './settings';
 import { StackError } from './StackError';
 
-const DEFAULT_REDIS_PORT = 6379;
-
 /** A one-line description of what is missing, or null. */
 type Problem = string | null;
+
+/** A refused connection to a host with several addresses has no message. */
+function describeError(error: unknown): string | undefined {
+  const { message, code } = error as NodeJS.ErrnoException;
+  return message || code;
+}
 
 function checkServerPackages(): Problem {
   return existsSync(path.join(SERVER_DIRECTORY, '.venv/bin/flagside'))
@@ -26,15 +31,17 @@ async function checkPostgres(databaseUrl: URL): Promise<Problem> {
       ? null
       : `PostgreSQL at ${databaseUrl.host} has no PostGIS: install the extension.`;
   } catch (error) {
-    const { message, code } = error as NodeJS.ErrnoException;
-    return `Cannot connect to PostgreSQL at ${databaseUrl.host} (${message || code}): start it, or set DATABASE_URL.`;
+    return `Cannot connect to PostgreSQL at ${databaseUrl.host} (${describeError(error)}): start it, or set DATABASE_URL.`;
   }
 }
 
-async function checkRedis({ host, hostname, port }: URL): Promise<Problem> {
-  return (await isListening(hostname, Number(port || DEFAULT_REDIS_PORT)))
-    ? null
-    : `Cannot connect to Redis at ${host}: start it, or set REDIS_URL.`;
+async function checkRedis(redisUrl: URL): Promise<Problem> {
+  try {
+    await pingRedis(redisUrl);
+    return null;
+  } catch (error) {
+    return `Cannot connect to Redis at ${redisUrl.host} (${describeError(error)}): start it, or set REDIS_URL.`;
+  }
 }
 
 async function checkPort(

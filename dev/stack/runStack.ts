@@ -10,7 +10,9 @@ import {
 import { dropDatabase } from './database';
 import { isListening } from './ports';
 import { checkPrerequisites } from './prerequisites';
+import { deleteKeys } from './redis';
 import {
+  getRedisKeyPrefix,
   getStateDirectory,
   getUrls,
   PROJECT_DIRECTORY,
@@ -19,14 +21,12 @@ import {
 import { StackError } from './StackError';
 
 const POLL_INTERVAL_MS = 200;
-const KILL_TIMEOUT_MS = 10_000;
 
 /** Resolves when all commands have exited. One failure stops the others. */
 async function runCommands(commands: StackCommand[]): Promise<void> {
   try {
     await concurrently(commands, {
       killOthersOn: 'failure',
-      killTimeout: KILL_TIMEOUT_MS,
       padPrefix: true,
       prefixColors: ['auto'],
     }).result;
@@ -79,6 +79,7 @@ async function runServices(settings: StackSettings): Promise<void> {
 
 async function deleteTemporaryData(settings: StackSettings): Promise<void> {
   await dropDatabase(settings.databaseUrl);
+  await deleteKeys(settings.redisUrl, getRedisKeyPrefix(settings));
   await rm(getStateDirectory(settings), { recursive: true, force: true });
 }
 

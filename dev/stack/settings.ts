@@ -25,7 +25,7 @@ type Ports = typeof DEFAULT_PORTS;
 export interface StackSettings {
   /** Separates this stack's Redis keys and files from other stacks'. */
   name: string;
-  /** Whether the database and files are deleted on exit. */
+  /** Whether the database, Redis keys and files are deleted on exit. */
   isTemporary: boolean;
   /** The address at which a phone reaches the API and Metro. */
   host: string;
@@ -88,6 +88,10 @@ export function getUrls({ host, ports }: StackSettings) {
     forecastProvider: `http://${LOOPBACK_HOST}:${ports.FORECAST_PROVIDER_PORT}`,
     preview: `http://${LOOPBACK_HOST}:${ports.PREVIEW_PORT}`,
   };
+}
+
+export function getRedisKeyPrefix({ name }: StackSettings): string {
+  return `${name}:`;
 }
 
 export function getStateDirectory({ name }: StackSettings): string {

@@ -1,0 +1,28 @@
+import { createClient } from '@redis/client';
+
+function connect(redisUrl: URL) {
+  return createClient({
+    url: redisUrl.href,
+    socket: { reconnectStrategy: false },
+  }).connect();
+}
+
+export async function pingRedis(redisUrl: URL): Promise<void> {
+  const client = await connect(redisUrl);
+  try {
+    await client.ping();
+  } finally {
+    client.destroy();
+  }
+}
+
+export async function deleteKeys(redisUrl: URL, prefix: string): Promise<void> {
+  const client = await connect(redisUrl);
+  try {
+    for await (const keys of client.scanIterator({ MATCH: `${prefix}*` })) {
+      await Promise.all(keys.map((key) => client.del(key)));
+    }
+  } finally {
+    client.destroy();
+  }
+}
