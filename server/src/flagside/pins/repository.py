@@ -1,0 +1,142 @@
+"""Selects the pins of a viewport in one statement. See docs/search.md."""
+
+from dataclasses import asdict
+from datetime import datetime
+from typing import Any
+
+from sqlalchemy import (
+    CTE,
+    ColumnElement,
+    Double,
+    Select,
+    Subquery,
+    Text,
+    bindparam,
+    case,
+    cast,
+    func,
+    or_,
+    select,
+)
+from sqlalchemy.ext.asyncio import AsyncConnection
+
+from flagside.beaches.models import Beach
+from flagside.beaches.repository import IS_PATROLLED_TODAY
+from flagside.hazards.expressions import IS_BEACH_CLOSED, IS_BEACH_REPORT, IS_REPORT_ACTIVE
+from flagside.hazards.models import HazardReport
+from flagside.patrols.expressions import IS_BEACH_SESSION, build_overlap_filter
+from flagside.patrols.models import PatrolSession
+from flagside.pins.schemas import BeachPins
+from flagside.pins.viewport import FULL_CIRCLE_DEG, Viewport
+from flagside.sql import (
+    NOW,
+    build_constant,
+    build_hours_interval,
+    build_json_array,
+    build_json_object,
+)
+
+PIN_LIMIT = 200
+PIN_SESSION_HOURS = 24
+
+CLOSED_PRIORITY = build_constant(0)
+PATROLLED_PRIORITY = build_constant(1)
+OTHER_PRIORITY = build_constant(2)
+
+
+def build_pin_json() -> ColumnElement[Any]:
+    session = build_json_object(
+        provider=PatrolSession.provider, start=PatrolSession.starts_at, end=PatrolSession.ends_at
+    )
+    sessions = select(
+        build_json_array(session, PatrolSession.starts_at, PatrolSession.provider)
+    ).where(
+        IS_BEACH_SESSION, build_overlap_filter(NOW, NOW + build_hours_interval(PIN_SESSION_HOURS))
+    )
+    report = build_json_object(
+        type=HazardReport.type, severity=HazardReport.severity, expiresAt=HazardReport.expires_at
+    )
+    reports = select(
+        build_json_array(report, HazardReport.reported_at.desc(), HazardReport.id)
+    ).where(IS_BEACH_REPORT, IS_REPORT_ACTIVE)
+    return build_json_object(
+        id=Beach.id,
+        name=Beach.name,
+        area=Beach.area,
+        state=Beach.state,
+        lat=Beach.lat,
+        lng=Beach.lng,
+        timezone=Beach.timezone,
+        hazardRating=Beach.hazard_rating,
+        rosterEndDate=Beach.roster_end_date,
+        patrolSessions=sessions.correlate(Beach).scalar_subquery(),
+        activeReports=reports.correlate(Beach).scalar_subquery(),
+    )
+
+
+def select_visible_beaches() -> CTE:
+    south, west, north, east, cell_size_deg = (
+        bindparam(name, type_=Double[float]())
+        for name in ("south", "west", "north", "east", "cell_size_deg")
+    )
+    priority = case(
+        (IS_BEACH_CLOSED, CLOSED_PRIORITY),
+        (IS_PATROLLED_TODAY, PATROLLED_PRIORITY),
+        else_=OTHER_PRIORITY,
+    )
+    return (
+        select(
+            Beach.id,
+            priority.label("priority"),
+            func.floor(Beach.lat / cell_size_deg).label("grid_row"),
+            func.floor(Beach.lng / cell_size_deg).label("grid_column"),
+        )
+        .where(
+            Beach.lat.between(south, north),
+            or_(Beach.lng.between(west, east), Beach.lng <= east - build_constant(FULL_CIRCLE_DEG)),
+        )
+        .cte("visible")
+    )
+
+
+def select_spread(visible: CTE) -> Subquery:
+    """Take a beach from each grid cell in turn, by priority, up to `PIN_LIMIT`."""
+    # The hash gives a fixed order that is unrelated to position and name.
+    shuffle_key = func.hashtext(visible.c.id)
+    cell_rank = func.row_number().over(
+        partition_by=(visible.c.grid_row, visible.c.grid_column),
+        order_by=(visible.c.priority, shuffle_key),
+    )
+    # Each cell's first beach counts as patrolled, so that no stretch of coast looks empty.
+    priority = case(
+        (cell_rank == build_constant(1), func.least(visible.c.priority, PATROLLED_PRIORITY)),
+        else_=visible.c.priority,
+    )
+    return (
+        select(visible.c.id)
+        .order_by(priority, cell_rank, shuffle_key)
+        .limit(build_constant(PIN_LIMIT))
+        .subquery()
+    )
+
+
+def select_pins_document() -> Select[str]:
+    visible = select_visible_beaches()
+    spread = select_spread(visible)
+    pins = select(build_json_array(build_pin_json(), Beach.id)).join_from(
+        spread, Beach, Beach.id == spread.c.id
+    )
+    document = build_json_object(
+        beaches=pins.scalar_subquery(),
+        totalCount=select(func.count()).select_from(visible).scalar_subquery(),
+    )
+    return select(cast(document, Text))
+
+
+PINS_STATEMENT = select_pins_document()
+
+
+async def list_pins(connection: AsyncConnection, viewport: Viewport, now: datetime) -> BeachPins:
+    parameters = asdict(viewport) | {"cell_size_deg": viewport.cell_size_deg, "now": now}
+    result = await connection.execute(PINS_STATEMENT, parameters)
+    return BeachPins.model_validate_json(result.scalar_one())
