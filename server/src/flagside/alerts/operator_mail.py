@@ -71,7 +71,7 @@ def create_mailer(settings: AlertSettings) -> FastMail:
     )
 
 
-def build_body(notice: Row[Any]) -> str:
+def build_body(notice: Row[*tuple[Any, ...]]) -> str:
     timezone = ZoneInfo(notice.timezone)
     instants = {
         "Reported": notice.reported_at,
@@ -92,7 +92,7 @@ def build_body(notice: Row[Any]) -> str:
     return "\n".join(lines)
 
 
-def build_message(notice: Row[Any], recipients: list[str]) -> MessageSchema:
+def build_message(notice: Row[*tuple[Any, ...]], recipients: list[str]) -> MessageSchema:
     subject = f"{HEADLINES[notice.level]}: {notice.name}"
     return MessageSchema(
         recipients=recipients,
@@ -103,7 +103,9 @@ def build_message(notice: Row[Any], recipients: list[str]) -> MessageSchema:
     )
 
 
-async def update_notice(connection: AsyncConnection, notice: Row[Any], **values: object) -> None:
+async def update_notice(
+    connection: AsyncConnection, notice: Row[*tuple[Any, ...]], **values: object
+) -> None:
     await connection.execute(
         update(OperatorNotice)
         .where(OperatorNotice.report_id == notice.report_id, OperatorNotice.level == notice.level)
@@ -112,7 +114,10 @@ async def update_notice(connection: AsyncConnection, notice: Row[Any], **values:
 
 
 async def process_notice(
-    connection: AsyncConnection, notice: Row[Any], settings: AlertSettings, now: datetime
+    connection: AsyncConnection,
+    notice: Row[*tuple[Any, ...]],
+    settings: AlertSettings,
+    now: datetime,
 ) -> bool:
     """Send `notice` or schedule its retry. Return whether it is complete."""
     try:

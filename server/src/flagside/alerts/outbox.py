@@ -57,7 +57,9 @@ async def record_level_change(
         )
 
 
-async def build_event(connection: AsyncConnection, row: Row[Any], now: datetime) -> Event:
+async def build_event(
+    connection: AsyncConnection, row: Row[*tuple[Any, ...]], now: datetime
+) -> Event:
     """Describe the state at `now`, so that a late delivery never sends an alert that has ended."""
     if row.report_id is None:
         return BeachChangedMessage(beach_id=row.beach_id)

@@ -43,7 +43,7 @@ DEVICE_ALERTS_STATEMENT = ACTIVE_ALERTS_STATEMENT.where(
 REPORT_ALERT_STATEMENT = ACTIVE_ALERTS_STATEMENT.where(HazardReport.id == bindparam("report_id"))
 
 
-def build_alert(row: Row[Any]) -> Alert:
+def build_alert(row: Row[*tuple[Any, ...]]) -> Alert:
     return Alert(key=build_alert_key(row.report_id, row.level), **row._asdict())
 
 

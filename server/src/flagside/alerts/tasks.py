@@ -16,7 +16,10 @@ logger = logging.getLogger(__name__)
 
 DELIVERY_TASK = "alerts.deliver_events"
 MAIL_TASK = "alerts.send_operator_notices"
-RETRY_INTERVALS_S = {DELIVERY_TASK: 5, MAIL_TASK: 30}
+DELIVERY_RETRY_INTERVAL_S = 5
+MAIL_RETRY_INTERVAL_S = 30
+# Periodic runs expire, so that they leave no backlog while no worker is running.
+RETRY_EXPIRY_S = 60
 COMMAND_TIMEOUT_S = 15
 
 
@@ -42,8 +45,10 @@ def register_tasks(celery_app: Celery, settings: Settings, clock: Clock) -> None
     def run_mail_task() -> None:
         asyncio.run(run_operator_mail(settings, clock))
 
-    for name, interval_s in RETRY_INTERVALS_S.items():
-        celery_app.add_periodic_task(interval_s, celery_app.signature(name), name=name)
+    celery_app.add_periodic_task(
+        DELIVERY_RETRY_INTERVAL_S, run_delivery_task.s(), expires=RETRY_EXPIRY_S
+    )
+    celery_app.add_periodic_task(MAIL_RETRY_INTERVAL_S, run_mail_task.s(), expires=RETRY_EXPIRY_S)
 
 
 def enqueue_tasks(task_queue: Celery, *names: str) -> None:

@@ -16,7 +16,7 @@ router = APIRouter(tags=["photos"])
 
 
 @router.get(
-    "/photos/{fileName}",
+    "/hazard-photos/{fileName}",
     response_class=Response,
     responses={200: {"content": {PHOTO_MEDIA_TYPE: {}}, "description": "The photo."}},
 )

@@ -30,7 +30,7 @@ class StoredReport:
     alert_level: str | None
 
 
-def build_stored_report(row: Row[Any]) -> StoredReport:
+def build_stored_report(row: Row[*tuple[Any, ...]]) -> StoredReport:
     report = PublishedReport(**row.document, revision=row.revision, lifted_at=row.lifted_at)
     return StoredReport(report, row.photo_file_name, row.alert_level)
 

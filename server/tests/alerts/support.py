@@ -1,0 +1,132 @@
+"""A device, a TCP proxy and polling, for the tests of alert delivery."""
+
+import asyncio
+import json
+import os
+import secrets
+
+from redis.asyncio import Redis
+
+from dev.databases import get_redis_url
+from flagside.alerts.push_sender import get_event_channel
+
+TIMEOUT_S = 60
+POLL_INTERVAL_S = 0.01
+# Every device watches this id. Events keep their order, so its change follows all earlier ones.
+BARRIER_ID = "barrier"
+
+
+async def wait_until(is_ready):
+    async with asyncio.timeout(TIMEOUT_S):
+        while not await is_ready():  # noqa: ASYNC110 (the state is in another process)
+            await asyncio.sleep(POLL_INTERVAL_S)
+
+
+async def wait_for_subscribers(settings, expected_count=1):
+    async with Redis.from_url(get_redis_url()) as redis:
+
+        async def has_expected_count():
+            [(_channel, count)] = await redis.pubsub_numsub(get_event_channel(settings))
+            return count == expected_count
+
+        await wait_until(has_expected_count)
+
+
+class Device:
+    """Speaks the protocol, and records repeats instead of removing them as the app does."""
+
+    def __init__(self, client):
+        self.client = client
+        self.push_id = secrets.token_hex(16)
+        self.socket = None
+
+    async def send_request(self, method, path):
+        return await self.client.request(method, path, headers={"X-Push-Id": self.push_id})
+
+    async def follow_beach(self, beach_id="bondi-beach"):
+        return await self.send_request("PUT", f"/follows/{beach_id}")
+
+    async def unfollow_beach(self, beach_id="bondi-beach"):
+        return await self.send_request("DELETE", f"/follows/{beach_id}")
+
+    async def list_alerts(self):
+        return (await self.send_request("GET", "/alerts")).json()["alerts"]
+
+    async def list_alert_keys(self):
+        return [alert["key"] for alert in await self.list_alerts()]
+
+    async def send_hello(self, *beach_ids):
+        message = {"type": "hello", "pushId": self.push_id, "beachIds": [BARRIER_ID, *beach_ids]}
+        await self.socket.send(json.dumps(message))
+        await self.receive_type("catchUp")
+
+    async def receive_message(self):
+        return json.loads(await asyncio.wait_for(self.socket.recv(), TIMEOUT_S))
+
+    async def receive_type(self, message_type):
+        async with asyncio.timeout(TIMEOUT_S):
+            while (message := await self.receive_message())["type"] != message_type:
+                pass
+        return message
+
+    async def receive_events(self):
+        """Return the events before the barrier, each as "<type> <alert key or beach id>"."""
+        events = []
+        while (message := await self.receive_message()).get("beachId") != BARRIER_ID:
+            subject = message.get("alert", message)
+            if identifier := subject.get("key") or subject.get("beachId"):
+                events.append(f"{message['type']} {identifier}")
+        return events
+
+
+class TcpProxy:
+    """Forwards a loopback port to a server. It can act as that server does when down or frozen."""
+
+    def __init__(self, host, port):
+        self.target = (host, port)
+        self.state = "up"
+        self.writers = set()
+        self.server = None
+
+    async def start_listening(self):
+        self.server = await asyncio.start_server(self.forward_connection, "127.0.0.1", 0)
+        return self.server.sockets[0].getsockname()[1]
+
+    def set_state(self, state):
+        """`state` is "up", "down" (connections close) or "frozen" (bytes are discarded)."""
+        self.state = state
+        if state != "frozen":
+            for writer in self.writers:
+                writer.close()
+
+    async def forward_connection(self, reader, writer):
+        target_reader, target_writer = await asyncio.open_connection(*self.target)
+        self.writers |= {writer, target_writer}
+        await asyncio.gather(
+            self.copy_stream(reader, target_writer),
+            self.copy_stream(target_reader, writer),
+            return_exceptions=True,
+        )
+        self.writers -= {writer, target_writer}
+
+    async def copy_stream(self, reader, writer):
+        try:
+            while self.state != "down" and (data := await reader.read(65536)):
+                if self.state == "up":
+                    writer.write(data)
+        finally:
+            writer.close()
+
+    async def stop_listening(self):
+        self.set_state("down")
+        self.server.close()
+        await self.server.wait_closed()
+
+
+def build_environment(settings):
+    """Return the variables that point another process at the test's database and Redis keys."""
+    return os.environ | {
+        "DATABASE_URL": settings.database_url.get_secret_value(),
+        "REDIS_URL": settings.redis_url.get_secret_value(),
+        "REDIS_KEY_PREFIX": settings.redis_key_prefix,
+    }

@@ -1,0 +1,29 @@
+import pytest
+from redis import Redis
+
+from dev.databases import get_redis_url
+from tests.publishing.publisher import PUBLISHER_KEY, Publisher
+
+
+def delete_redis_keys(prefix):
+    with Redis.from_url(get_redis_url()) as redis:
+        for key in redis.scan_iter(f"{prefix}*", count=1000):
+            redis.delete(key)
+
+
+@pytest.fixture
+def settings_overrides(tmp_path):
+    return {"publisher_api_key": PUBLISHER_KEY, "photo_directory": tmp_path / "photos"}
+
+
+@pytest.fixture(autouse=True)
+def delete_queued_tasks(settings):
+    """Each write enqueues Celery tasks, which most tests leave unconsumed."""
+    yield
+    delete_redis_keys(settings.redis_key_prefix)
+
+
+@pytest.fixture
+async def publisher(client, rows):
+    await rows.add_beach("bondi-beach")
+    return Publisher(client)
