@@ -15,6 +15,12 @@ from flagside.search.normalisation import normalise_name
 # Saturday 16 January 2027, 10:00 in Sydney.
 NOW = datetime(2027, 1, 15, 23, tzinfo=UTC)
 BONDI = {"lat": -33.891, "lng": 151.277}
+KM_PER_LATITUDE_DEG = 111.195
+
+
+def build_position(distance_km):
+    """Return the position `distance_km` north of Bondi."""
+    return BONDI | {"lat": BONDI["lat"] + distance_km / KM_PER_LATITUDE_DEG}
 
 
 def parse_local_time(text, timezone="Australia/Sydney"):

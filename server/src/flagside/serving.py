@@ -1,5 +1,6 @@
 """Runs the API under Uvicorn."""
 
+import gc
 import resource
 from contextlib import suppress
 
@@ -15,10 +16,19 @@ PRODUCTION_APP_FACTORY = "flagside.serving:create_production_app"
 MAX_SOCKET_MESSAGE_BYTES = 64 * 1024
 MAX_DESCRIPTOR_COUNT = 65_536
 SHUTDOWN_TIMEOUT_S = 5
+GC_ALLOCATION_THRESHOLD = 20_000
+
+
+def configure_api_process() -> None:
+    configure_logging()
+    # A response allocates hundreds of objects that reference counting frees. At the default
+    # threshold of 700, the cycle collector would scan them on most requests.
+    gc.freeze()
+    gc.set_threshold(GC_ALLOCATION_THRESHOLD)
 
 
 def create_production_app() -> FastAPI:
-    configure_logging()
+    configure_api_process()
     return create_app(load_settings(Settings), SystemClock())
 
 

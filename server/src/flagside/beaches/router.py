@@ -1,28 +1,20 @@
-from datetime import datetime
 from typing import Annotated
 
 from fastapi import APIRouter, Query
 
-from flagside.beaches import repository
 from flagside.beaches.parameters import BeachIdPath
-from flagside.beaches.schemas import BeachDetailResponse, BeachesById, BeachListItem, NearbyBeaches
-from flagside.dependencies import CurrentTimeDep, DatabaseDep
+from flagside.beaches.schemas import BeachDetailResponse, BeachesById, NearbyBeaches
+from flagside.beaches.service import BeachServiceDep
 from flagside.schemas import BoundedDate, Identifier, Latitude, Longitude
-from flagside.timezones import Timezones, build_timezones
 
 MAX_ID_COUNT = 200
 
 router = APIRouter(tags=["beaches"])
 
 
-def build_beach_timezones(now: datetime, *beaches: BeachListItem | None) -> Timezones:
-    return build_timezones((beach.timezone for beach in beaches if beach is not None), now)
-
-
 @router.get("/beaches/nearby")
 async def list_nearby_beaches(
-    database: DatabaseDep,
-    now: CurrentTimeDep,
+    service: BeachServiceDep,
     lat: Latitude,
     lng: Longitude,
     patrolled_only: Annotated[bool, Query(alias="patrolledOnly")] = False,
@@ -31,38 +23,21 @@ async def list_nearby_beaches(
 
     `patrolledOnly` keeps the open beaches that are patrolled now or later in their local day.
     """
-    async with database.connect() as connection:
-        response = await repository.list_nearby(connection, lat, lng, patrolled_only, now)
-    response.timezones = build_beach_timezones(
-        now, *response.beaches, response.nearest_patrolled_beach
-    )
-    return response
+    return await service.list_nearby(lat, lng, patrolled_only)
 
 
 @router.get("/beaches")
 async def list_beaches_by_id(
-    database: DatabaseDep,
-    now: CurrentTimeDep,
+    service: BeachServiceDep,
     ids: Annotated[list[Identifier], Query(min_length=1, max_length=MAX_ID_COUNT)],
 ) -> BeachesById:
     """List the beaches with these ids, by name. An unknown id is left out."""
-    async with database.connect() as connection:
-        response = await repository.list_by_id(connection, ids, now)
-    response.timezones = build_beach_timezones(now, *response.beaches)
-    return response
+    return await service.list_by_id(ids)
 
 
 @router.get("/beaches/{beachId}")
 async def get_beach(
-    database: DatabaseDep,
-    now: CurrentTimeDep,
-    beach_id: BeachIdPath,
-    date: BoundedDate | None = None,
+    service: BeachServiceDep, beach_id: BeachIdPath, date: BoundedDate | None = None
 ) -> BeachDetailResponse:
     """Get a beach's profile, patrols and reports. `date` adds that local date's sessions."""
-    async with database.connect() as connection:
-        response = await repository.get_detail(connection, beach_id, date, now)
-    response.timezones = build_beach_timezones(
-        now, response.beach, response.nearest_patrolled_beach
-    )
-    return response
+    return await service.get_detail(beach_id, date)
