@@ -110,3 +110,13 @@ export async function pullToRefresh(): Promise<void> {
   const controls = screen.UNSAFE_getAllByType(RefreshControl);
   await applyChange(controls[controls.length - 1].props.onRefresh);
 }
+
+/** Launches the app and opens the first of `beaches` from Nearby. */
+export async function renderBeachDetail(
+  beaches = [buildBeach()],
+): Promise<TestContext> {
+  const context = createTestContext(beaches);
+  await renderApp(context);
+  await openBeach(beaches[0].name);
+  return context;
+}

@@ -1,0 +1,96 @@
+import { expect, test, type Preview } from '../e2e/support/preview';
+import { saveScreenshot } from '../e2e/support/saveScreenshot';
+
+async function openLoadedBeach(
+  preview: Preview,
+  name: string,
+  hour = 10,
+): Promise<void> {
+  await preview.launch({ hour });
+  await preview.openBeach(name);
+  await expect(preview.getText('About this beach')).toBeVisible();
+}
+
+const BEACHES = [
+  { state: 'patrolled', name: 'Bondi Beach' },
+  { state: 'unrated', name: 'Mackenzies Bay' },
+  { state: 'closed', name: 'Tamarama Beach' },
+  { state: 'later', name: 'Clovelly Beach' },
+  { state: 'night', name: 'Bronte Beach', hour: 22 },
+  { state: 'dusk', name: 'Coogee Beach', hour: 19 },
+];
+
+for (const { state, name, hour } of BEACHES) {
+  test(`beach detail: ${state}`, async ({ page, preview }) => {
+    await openLoadedBeach(preview, name, hour);
+    await saveScreenshot(page, `detail-${state}`);
+    await preview.scrollBy(560);
+    await saveScreenshot(page, `detail-${state}-scrolled`);
+  });
+}
+
+test('beach detail: summary and facilities', async ({ page, preview }) => {
+  await openLoadedBeach(preview, 'Bondi Beach');
+  await preview.getButton('Read more').click();
+  await preview.scrollBy(3000);
+  await saveScreenshot(page, 'detail-summary');
+});
+
+test('beach detail: hazard scale', async ({ page, preview }) => {
+  await openLoadedBeach(preview, 'Bondi Beach');
+  await preview.getButton('What the rating means').click();
+  await expect(preview.getText('The hazard scale')).toBeVisible();
+  await saveScreenshot(page, 'detail-hazard-scale');
+});
+
+for (const [state, name] of [
+  ['closed', 'Tamarama Beach'],
+  ['empty', 'Bronte Beach'],
+  ['reopened', 'Maroubra Beach'],
+]) {
+  test(`hazards: ${state}`, async ({ page, preview }) => {
+    await openLoadedBeach(preview, name);
+    await preview.openTab('Hazards');
+    await saveScreenshot(page, `hazards-${state}`);
+  });
+}
+
+test('beach detail: loading', async ({ page, preview }) => {
+  await page.route('**/beaches/bondi-beach*', () => undefined);
+  await preview.launch();
+  await preview.openBeach('Bondi Beach');
+  await saveScreenshot(page, 'detail-loading');
+});
+
+test('beach detail: offline and never fetched', async ({ page, preview }) => {
+  await preview.launch();
+  await expect(preview.getBeachRow('Bondi Beach')).toBeVisible();
+  await preview.setOnline(false);
+  await preview.openBeach('Bondi Beach');
+  await preview.scrollBy(560);
+  await saveScreenshot(page, 'detail-offline');
+});
+
+test('beach detail: no longer listed', async ({ page, preview }) => {
+  await page.route('**/beaches/bondi-beach*', (route) =>
+    route.fulfill({ status: 404, json: {} }),
+  );
+  await preview.launch();
+  await preview.getBeachRow('Bondi Beach').click();
+  await expect(preview.getText('no longer listed')).toBeVisible();
+  await saveScreenshot(page, 'detail-not-found');
+});
+
+test('doubled text', async ({ page, preview }) => {
+  await preview.launch();
+  await expect(preview.getText('Closest first')).toBeVisible();
+  await preview.doubleTextSize();
+  await saveScreenshot(page, 'large-text-nearby');
+  await preview.getBeachRow('Clovelly Beach').scrollIntoViewIfNeeded();
+  await saveScreenshot(page, 'large-text-rows');
+  await preview.openBeach('Tamarama Beach');
+  await preview.scrollBy(200);
+  await saveScreenshot(page, 'large-text-closure');
+  await preview.getText('Hazard rating').scrollIntoViewIfNeeded();
+  await saveScreenshot(page, 'large-text-overview');
+});
