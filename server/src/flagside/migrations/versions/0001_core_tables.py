@@ -5,7 +5,7 @@ from typing import Any
 import sqlalchemy as sa
 from alembic import op
 from geoalchemy2 import Geography
-from sqlalchemy.dialects.postgresql import ARRAY
+from sqlalchemy.dialects.postgresql import ARRAY, TSVECTOR
 
 revision = "0001"
 down_revision = None
@@ -36,13 +36,20 @@ def build_beach_id_column() -> sa.Column[str]:
     return sa.Column("beach_id", sa.Text, foreign_key, nullable=False)
 
 
-def create_trigram_index(table: str, column: str) -> None:
+def build_search_vector_column(words_sql: str) -> sa.Column[str]:
+    vector_sql = f"to_tsvector('simple', replace(search_name, ' ', '') || ' ' || {words_sql})"
+    computed = sa.Computed(vector_sql, persisted=True)
+    return sa.Column("search_vector", TSVECTOR, computed, nullable=False)
+
+
+def create_gin_index(table: str, column: str, operator_class: str = "gin_trgm_ops") -> None:
     op.create_index(
         f"ix_{table}_{column}",
         table,
         [column],
         postgresql_using="gin",
-        postgresql_ops={column: "gin_trgm_ops"},
+        postgresql_ops={column: operator_class},
+        postgresql_with={"fastupdate": "off"},
     )
 
 
@@ -51,6 +58,8 @@ def create_beaches() -> None:
         "beaches",
         *build_named_position_columns(),
         sa.Column("area", sa.Text, nullable=False),
+        sa.Column("search_area", sa.Text, nullable=False, server_default=""),
+        build_search_vector_column("search_name || ' ' || search_area"),
         sa.Column("origin", sa.Text, nullable=False, server_default="service"),
         sa.Column("facing_deg", sa.SmallInteger),
         sa.Column("is_sheltered", sa.Boolean),
@@ -81,7 +90,10 @@ def create_beaches() -> None:
         postgresql_using="gist",
         postgresql_where=sa.text("roster_end_date IS NOT NULL"),
     )
-    create_trigram_index("beaches", "search_name")
+    op.create_index("ix_beaches_lat_lng", "beaches", ["lat", "lng"])
+    create_gin_index("beaches", "search_name")
+    create_gin_index("beaches", "search_area")
+    create_gin_index("beaches", "search_vector", "tsvector_ops")
 
 
 def create_beach_aliases() -> None:
@@ -136,17 +148,22 @@ def create_places() -> None:
     op.create_table(
         "places",
         *build_named_position_columns(),
+        build_search_vector_column("search_name"),
         sa.Column("kind", sa.Text, nullable=False),
         sa.Column("population", sa.Integer),
         sa.Column("is_coastal", sa.Boolean, nullable=False, server_default=sa.false()),
         sa.CheckConstraint("kind IN ('town', 'city', 'region')", name="kind"),
     )
     op.create_index("ix_places_location", "places", ["location"], postgresql_using="gist")
-    create_trigram_index("places", "search_name")
+    op.create_index(
+        "ix_places_locality", "places", ["search_name"], postgresql_where=sa.text("is_coastal")
+    )
+    create_gin_index("places", "search_name")
+    create_gin_index("places", "search_vector", "tsvector_ops")
 
 
 def upgrade() -> None:
-    for extension in ("postgis", "pg_trgm", "unaccent"):
+    for extension in ("postgis", "pg_trgm", "unaccent", "fuzzystrmatch"):
         op.execute(f"CREATE EXTENSION IF NOT EXISTS {extension}")
     create_beaches()
     create_beach_aliases()
