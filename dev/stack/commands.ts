@@ -72,7 +72,7 @@ export function createSetupCommands(settings: StackSettings): StackCommand[] {
   // Vite's dev server reloads the page when a file changes or it discovers a
   // dependency, which would interrupt a test. A build does not.
   const buildArguments =
-    'build --mode development --minify false --emptyOutDir --outDir "$PREVIEW_DIRECTORY"';
+    'build --bypass-lock --mode development --minify false --emptyOutDir --outDir "$PREVIEW_DIRECTORY"';
   return [prepare, createViteCommand(settings, buildArguments)];
 }
 
@@ -88,7 +88,7 @@ export function createServiceCommands(settings: StackSettings): StackCommand[] {
 
   const portArguments = `--port ${ports.PREVIEW_PORT} --strictPort`;
   if (settings.isTemporary) {
-    const previewArguments = `preview --outDir "$PREVIEW_DIRECTORY" ${portArguments}`;
+    const previewArguments = `preview --bypass-lock --outDir "$PREVIEW_DIRECTORY" ${portArguments}`;
     return [...serverCommands, createViteCommand(settings, previewArguments)];
   }
   return [
