@@ -68,6 +68,8 @@ module.exports = {
       plugins: ['@typescript-eslint'],
       rules: {
         '@typescript-eslint/no-explicit-any': 'error',
+        // It rejects MobX's `const Name = observer(function Name() {})`.
+        '@typescript-eslint/no-shadow': 'off',
         'no-undef': 'off',
       },
     },
