@@ -1,17 +1,11 @@
 import pytest
 
-from tests.builders import BONDI, parse_local_time
-
-KM_PER_DEGREE = 111.195
+from tests.builders import BONDI, build_position, parse_local_time
 
 
 @pytest.fixture(autouse=True)
 async def place(rows):
     await rows.add_place("bondi")
-
-
-async def add_beach_to_the_north(rows, beach_id, distance_km):
-    await rows.add_beach(beach_id, lat=BONDI["lat"] + distance_km / KM_PER_DEGREE)
 
 
 async def get_results(client, **parameters):
@@ -20,7 +14,7 @@ async def get_results(client, **parameters):
 
 async def test_beaches_within_25_km_are_listed_nearest_first(rows, client):
     for beach_id, distance_km in {"a-edge": 24.9, "b-near": 1, "c-outside": 25.1}.items():
-        await add_beach_to_the_north(rows, beach_id, distance_km)
+        await rows.add_beach(beach_id, **build_position(distance_km))
 
     results = await get_results(client)
 

@@ -93,3 +93,25 @@ async def test_bundled_places_include_small_coastal_towns(database, search, name
     first_place = (await search(name))["places"][0]
 
     assert (first_place["name"], first_place["state"], first_place["kind"]) == (name, state, "town")
+
+
+async def test_beach_in_the_best_places_state_ranks_above_its_namesake(rows, find_beach_ids):
+    for state, population in {"SA": 100, "VIC": 20000}.items():
+        await rows.add_place(state, name="St Kilda", state=state, population=population)
+        await rows.add_beach(state, name="St Kilda Beach", state=state)
+
+    assert await find_beach_ids("st kilda") == ["VIC", "SA"]
+
+
+async def test_typo_of_a_name_ranks_above_a_typo_of_an_area(rows, find_beach_ids):
+    await rows.add_beach("blackwoods-beach", area="Cronulla")
+    await rows.add_beach("cronulla-beach", area="Cronulla")
+
+    assert await find_beach_ids("cronula") == ["cronulla-beach", "blackwoods-beach"]
+
+
+async def test_two_letters_match_only_the_start_of_a_name(rows, find_beach_ids):
+    await rows.add_beach("balmoral-beach")
+    await rows.add_beach("rose-bay")
+
+    assert await find_beach_ids("ba") == ["balmoral-beach"]

@@ -39,9 +39,11 @@ from flagside.sql import (
 PIN_LIMIT = 200
 PIN_SESSION_HOURS = 24
 
-CLOSED_PRIORITY = build_constant(0)
-PATROLLED_PRIORITY = build_constant(1)
-OTHER_PRIORITY = build_constant(2)
+# A beach's rank is the base of its status plus a signed 32-bit hash. A lower rank is better.
+HASH_RANGE = 2**32
+CLOSED_BASE = build_constant(0)
+PATROLLED_BASE = build_constant(2 * HASH_RANGE)
+OTHER_BASE = build_constant(4 * HASH_RANGE)
 
 
 def build_pin_json() -> ColumnElement[Any]:
@@ -79,15 +81,16 @@ def select_visible_beaches() -> CTE:
         bindparam(name, type_=Double[float]())
         for name in ("south", "west", "north", "east", "cell_size_deg")
     )
-    priority = case(
-        (IS_BEACH_CLOSED, CLOSED_PRIORITY),
-        (IS_PATROLLED_TODAY, PATROLLED_PRIORITY),
-        else_=OTHER_PRIORITY,
+    base = case(
+        (IS_BEACH_CLOSED, CLOSED_BASE),
+        (IS_PATROLLED_TODAY, PATROLLED_BASE),
+        else_=OTHER_BASE,
     )
     return (
         select(
             Beach.id,
-            priority.label("priority"),
+            # The hash orders beaches of one status in a fixed way, unrelated to position or name.
+            (base + func.hashtext(Beach.id)).label("rank"),
             func.floor(Beach.lat / cell_size_deg).label("grid_row"),
             func.floor(Beach.lng / cell_size_deg).label("grid_column"),
         )
@@ -100,21 +103,17 @@ def select_visible_beaches() -> CTE:
 
 
 def select_spread(visible: CTE) -> Subquery:
-    """Take a beach from each grid cell in turn, by priority, up to `PIN_LIMIT`."""
-    # The hash gives a fixed order that is unrelated to position and name.
-    shuffle_key = func.hashtext(visible.c.id)
-    cell_rank = func.row_number().over(
-        partition_by=(visible.c.grid_row, visible.c.grid_column),
-        order_by=(visible.c.priority, shuffle_key),
+    """Take the closed beaches, then the best of each grid cell, then the best of the rest."""
+    in_cell = visible.alias("in_cell")
+    cell_ranks = select(func.min(in_cell.c.rank)).group_by(
+        in_cell.c.grid_row, in_cell.c.grid_column
     )
-    # Each cell's first beach counts as patrolled, so that no stretch of coast looks empty.
-    priority = case(
-        (cell_rank == build_constant(1), func.least(visible.c.priority, PATROLLED_PRIORITY)),
-        else_=visible.c.priority,
-    )
+    is_closed = visible.c.rank < build_constant(HASH_RANGE)
     return (
         select(visible.c.id)
-        .order_by(priority, cell_rank, shuffle_key)
+        .order_by(
+            is_closed.desc(), visible.c.rank.in_(cell_ranks).desc(), visible.c.rank, visible.c.id
+        )
         .limit(build_constant(PIN_LIMIT))
         .subquery()
     )
@@ -123,9 +122,9 @@ def select_spread(visible: CTE) -> Subquery:
 def select_pins_document() -> Select[str]:
     visible = select_visible_beaches()
     spread = select_spread(visible)
-    pins = select(build_json_array(build_pin_json(), Beach.id)).join_from(
-        spread, Beach, Beach.id == spread.c.id
-    )
+    # A subquery reads 200 rows by key, where the planner would hash every beach for a join.
+    pin = select(build_pin_json()).where(Beach.id == spread.c.id).correlate(spread)
+    pins = select(build_json_array(pin.scalar_subquery(), spread.c.id)).select_from(spread)
     document = build_json_object(
         beaches=pins.scalar_subquery(),
         totalCount=select(func.count()).select_from(visible).scalar_subquery(),

@@ -4,7 +4,8 @@ import math
 from dataclasses import dataclass
 
 FULL_CIRCLE_DEG = 360
-MAX_CELLS_PER_SIDE = 10
+# A view then has fewer cells than pins.
+MAX_CELLS_PER_SIDE = 12
 MIN_SPAN_DEG = 0.001
 
 

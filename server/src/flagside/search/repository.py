@@ -1,6 +1,6 @@
 """Ranks the beaches and places that match a query. Each function runs one statement."""
 
-from sqlalchemy import Select, Subquery, Text, cast, func, select
+from sqlalchemy import CTE, Select, Subquery, Text, cast, func, select
 from sqlalchemy.dialects.postgresql import distinct_on
 from sqlalchemy.ext.asyncio import AsyncConnection
 
@@ -39,54 +39,60 @@ class Matches(Schema):
     places: list[PlaceMatch]
 
 
-def select_beach_matches(scores: Subquery) -> Select[str]:
-    ranked_ids = build_json_array(
-        Beach.id,
-        scores.c.score,
-        scores.c.locality_distance,
-        # A roster or a rating marks a beach that many people visit.
-        Beach.roster_end_date.is_(None),
-        Beach.hazard_rating.is_(None),
-        Beach.search_name,
-        Beach.id,
-    )
-    matches = build_json_object(ids=ranked_ids, bestScore=func.min(scores.c.score))
-    return select(matches).join_from(scores, Beach, Beach.id == scores.c.id)
-
-
-def select_place_matches(scores: Subquery) -> Select[str]:
+def select_best_places(scores: Subquery) -> CTE:
     is_partial = scores.c.score.between(
         build_constant(MatchScore.PHRASE_IN_NAME), build_constant(MatchScore.WORDS_IN_NAME_OR_AREA)
     )
     rank = func.row_number().over(
         order_by=(
             is_partial,
-            Place.is_coastal.desc(),
+            scores.c.is_coastal.desc(),
             scores.c.score,
             scores.c.locality_distance,
-            Place.population.desc().nulls_last(),
-            Place.id,
+            scores.c.population.desc().nulls_last(),
+            scores.c.id,
         )
     )
     # Namesakes in one state, such as Bondi and Bondi Beach, would look alike in the list.
     distinct = (
-        select(Place.id, scores.c.score, rank.label("rank"))
-        .ext(distinct_on(Place.search_name, Place.state))
-        .join_from(scores, Place, Place.id == scores.c.id)
-        .order_by(Place.search_name, Place.state, "rank")
+        select(scores.c.id, scores.c.state, scores.c.score, rank.label("rank"))
+        .ext(distinct_on(scores.c.search_name, scores.c.state))
+        .order_by(scores.c.search_name, scores.c.state, "rank")
         .subquery()
     )
-    best = select(distinct).order_by(distinct.c.rank).limit(build_constant(PLACE_LIMIT)).subquery()
-    match = build_json_object(place=PLACE_JSON, score=best.c.score, isCoastal=Place.is_coastal)
-    return select(build_json_array(match, best.c.rank)).join_from(
-        best, Place, Place.id == best.c.id
+    limit = build_constant(PLACE_LIMIT)
+    return select(distinct).order_by(distinct.c.rank).limit(limit).cte("best_place")
+
+
+def select_place_matches(places: CTE) -> Select[str]:
+    match = build_json_object(place=PLACE_JSON, score=places.c.score, isCoastal=Place.is_coastal)
+    return select(build_json_array(match, places.c.rank)).join_from(
+        places, Place, Place.id == places.c.id
     )
+
+
+def select_beach_matches(scores: Subquery, places: CTE) -> Select[str]:
+    first_place_state = select(places.c.state).where(places.c.rank == build_constant(1))
+    ranked_ids = build_json_array(
+        scores.c.id,
+        scores.c.score,
+        scores.c.locality_distance,
+        # Beaches have no popularity figure. A roster, a rating and a well-known namesake town
+        # each suggest the one that most people mean.
+        scores.c.roster_end_date.is_(None),
+        scores.c.hazard_rating.is_(None),
+        scores.c.state != first_place_state.scalar_subquery(),
+        scores.c.search_name,
+        scores.c.id,
+    )
+    return select(build_json_object(ids=ranked_ids, bestScore=func.min(scores.c.score)))
 
 
 def select_matches_document(beach_scores: Subquery, place_scores: Subquery) -> Select[str]:
+    places = select_best_places(place_scores)
     document = build_json_object(
-        beaches=select_beach_matches(beach_scores).scalar_subquery(),
-        places=select_place_matches(place_scores).scalar_subquery(),
+        beaches=select_beach_matches(beach_scores, places).scalar_subquery(),
+        places=select_place_matches(places).scalar_subquery(),
     )
     return select(cast(document, Text))
 
@@ -95,8 +101,8 @@ LITERAL_STATEMENT = select_matches_document(
     select_literal_scores(Beach), select_literal_scores(Place)
 )
 TYPO_STATEMENT = select_matches_document(
-    select_typo_scores(Beach, Beach.search_name, Beach.search_area),
-    select_typo_scores(Place, Place.search_name),
+    select_typo_scores(Beach, Beach.search_area),
+    select_typo_scores(Place),
 )
 
 

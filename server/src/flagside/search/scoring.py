@@ -27,10 +27,16 @@ from flagside.sql import Expression, build_constant, build_distance, build_radiu
 
 # Far enough for "cronulla sydney" and "coolangatta gold coast".
 LOCALITY_RADIUS_KM = 50
+# Two letters start a word of too many names, so they match only the start of a name.
+MIN_LENGTH_FOR_LATER_WORDS = 3
 MIN_LENGTH_FOR_TWO_EDITS = 5
 MAX_LEVENSHTEIN_LENGTH = 255
 
 SearchableModel = type[Beach] | type[Place]
+RANKING_COLUMNS: dict[SearchableModel, tuple[Expression, ...]] = {
+    Beach: (Beach.search_name, Beach.state, Beach.roster_end_date, Beach.hazard_rating),
+    Place: (Place.search_name, Place.state, Place.is_coastal, Place.population),
+}
 
 
 class MatchScore(IntEnum):
@@ -39,7 +45,7 @@ class MatchScore(IntEnum):
     EXACT_NEAR_LOCALITY = 2
     PHRASE_IN_NAME = 3
     WORDS_IN_NAME_OR_AREA = 4
-    # The edit distance is added to it.
+    # The edit distance is added to it, and 1 more if only the area is that close.
     TYPO = 5
 
 
@@ -95,7 +101,7 @@ QUERY = INTERPRETATION.c
 
 def select_scores(
     model: SearchableModel, score: Expression, *filters: ColumnElement[bool]
-) -> Select[str, Any, float]:
+) -> Select[*tuple[Any, ...]]:
     """Select the best `score` of each row that passes `filters` under any interpretation."""
     is_in_state = or_(QUERY.state.is_(None), model.state == QUERY.state)
     is_near_locality = or_(
@@ -105,6 +111,7 @@ def select_scores(
     return (
         select(
             model.id,
+            *RANKING_COLUMNS[model],
             func.min(score).label("score"),
             func.min(build_distance(model.location, QUERY.origin)).label("locality_distance"),
         )
@@ -118,10 +125,11 @@ def select_literal_scores(model: SearchableModel) -> Subquery:
     space = literal_column("' '", Text)
     joined_name, joined_query = remove_spaces(model.search_name), remove_spaces(QUERY.name)
     has_phrase = func.strpos(model.search_name, space + QUERY.name) > build_constant(0)
+    is_prefix = func.starts_with(joined_name, joined_query)
     score = case(
         (QUERY.origin.is_not(None), build_constant(MatchScore.EXACT_NEAR_LOCALITY)),
         (joined_name == joined_query, build_constant(MatchScore.EXACT)),
-        (func.starts_with(joined_name, joined_query), build_constant(MatchScore.PREFIX)),
+        (is_prefix, build_constant(MatchScore.PREFIX)),
         (has_phrase, build_constant(MatchScore.PHRASE_IN_NAME)),
         else_=build_constant(MatchScore.WORDS_IN_NAME_OR_AREA),
     )
@@ -130,6 +138,7 @@ def select_literal_scores(model: SearchableModel) -> Subquery:
         score,
         model.search_vector.bool_op("@@")(QUERY.text_query),
         or_(QUERY.origin.is_(None), joined_name == joined_query),
+        or_(func.length(QUERY.name) >= build_constant(MIN_LENGTH_FOR_LATER_WORDS), is_prefix),
     ).subquery()
 
 
@@ -141,8 +150,9 @@ def build_edit_distance(column: Expression) -> ColumnElement[int]:
     )
 
 
-def select_typo_scores(model: SearchableModel, *columns: Expression) -> Subquery:
-    """Score the rows with one of `columns` within one or two edits of the query."""
+def select_typo_scores(model: SearchableModel, *other_columns: Expression) -> Subquery:
+    """Score the rows whose name, or one of `other_columns`, is one or two edits from the query."""
+    columns = (model.search_name, *other_columns)
     edit_distance = func.least(*(build_edit_distance(column) for column in columns))
     max_edit_distance = case(
         (func.length(QUERY.name) < build_constant(MIN_LENGTH_FOR_TWO_EDITS), build_constant(1)),
@@ -150,7 +160,8 @@ def select_typo_scores(model: SearchableModel, *columns: Expression) -> Subquery
     )
     return select_scores(
         model,
-        build_constant(MatchScore.TYPO) + edit_distance,
+        build_constant(MatchScore.TYPO)
+        + func.least(build_edit_distance(model.search_name), edit_distance + build_constant(1)),
         # pg_trgm's similarity operator narrows the rows through the trigram indexes.
         or_(*(column.bool_op("%")(QUERY.name) for column in columns)),
         edit_distance <= max_edit_distance,
