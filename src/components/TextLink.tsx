@@ -32,7 +32,7 @@ const styles = StyleSheet.create({
     maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',
-    gap: 2,
+    gap: spacing.xs,
     // The margin keeps the full touch target from spreading the layout.
     minHeight: MIN_TOUCH_SIZE,
     marginVertical: -spacing.sm,

@@ -35,3 +35,20 @@ export function getBeachStatus(
 export function isPatrolledToday(status: BeachStatus): boolean {
   return status.patrolKind !== 'none' && !status.isClosed;
 }
+
+/** Returns when `beach` next has flags up: `nowMs` at the earliest. */
+function getNextFlagsMs(beach: BeachSummary, nowMs: number): number {
+  const status = getPatrolStatus(beach, nowMs);
+  const period = status.kind === 'none' ? status.nextPeriod : status.period;
+  const isClosed = getHighestRank(beach.activeReports, nowMs) === 'closure';
+  return period && !isClosed ? Math.max(period.startMs, nowMs) : Infinity;
+}
+
+/** True when `beach` has flags up sooner than `otherBeach` does. */
+export function isBetterPatrolled(
+  beach: BeachSummary,
+  otherBeach: BeachSummary,
+  nowMs: number,
+): boolean {
+  return getNextFlagsMs(beach, nowMs) < getNextFlagsMs(otherBeach, nowMs);
+}

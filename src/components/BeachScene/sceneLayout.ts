@@ -27,7 +27,7 @@ export function createSceneLayout(seed: string): SceneLayout {
     minimum: number,
     maximum: number,
   ): number =>
-    minimum + (hashText(`${seed}/${name}`) % (maximum - minimum + 1));
+    minimum + (hashText(`${name}/${seed}/${name}`) % (maximum - minimum + 1));
 
   return {
     isMirrored: pickInteger('isMirrored', 0, 1) === 1,

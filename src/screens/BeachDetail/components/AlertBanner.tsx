@@ -52,7 +52,7 @@ function describeAlert(
     Date.parse(report.reportedAt),
     nowMs,
   );
-  const note = report.note || getReportTitle(report);
+  const note = report.note.replace(/\.$/, '') || getReportTitle(report);
   return { title, text: `${note} · reported ${time}` };
 }
 

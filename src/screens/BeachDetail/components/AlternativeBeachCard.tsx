@@ -5,7 +5,7 @@ import { PatrolFlagIcon } from '../../../components/PatrolFlag';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
 import type { BeachSummary } from '../../../domain/beach';
-import { getBeachStatus } from '../../../domain/beachStatus';
+import { getBeachStatus, isBetterPatrolled } from '../../../domain/beachStatus';
 import { formatDistance, getDistanceKm } from '../../../domain/position';
 import { useClockValue } from '../../../hooks/useClockValue';
 import { useOpenBeach } from '../../../hooks/useOpenBeach';
@@ -16,21 +16,20 @@ interface Props {
   alternative: BeachSummary;
 }
 
-/** Offers `alternative` while `beach` is closed or has no flags up. */
+/** Offers `alternative` while its flags go up sooner than those of `beach`. */
 export const AlternativeBeachCard = observer(function AlternativeBeachCard({
   beach,
   alternative,
 }: Props) {
   const { colors } = useTheme();
   const openBeach = useOpenBeach();
-  const own = useClockValue((nowMs) => getBeachStatus(beach, nowMs));
+  const isOffered = useClockValue((nowMs) =>
+    isBetterPatrolled(alternative, beach, nowMs),
+  );
   const { hasFlags, patrolText } = useClockValue((nowMs) =>
     getBeachStatus(alternative, nowMs),
   );
-  // While neither is patrolled, a beach with a patrol to come is as good.
-  const isAsGood =
-    !hasFlags && !own.isClosed && own.patrolKind === 'laterToday';
-  if (own.hasFlags || isAsGood) {
+  if (!isOffered) {
     return null;
   }
 

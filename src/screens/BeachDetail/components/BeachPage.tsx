@@ -90,7 +90,11 @@ export const BeachPage = observer(function BeachPage({
             onPress={() => selectTab('hazards')}
           />
         </View>
-        <BeachTabs selectedTab={tab} onSelect={selectTab} />
+        <BeachTabs
+          selectedTab={tab}
+          backdropOpacity={header.barOpacity}
+          onSelect={selectTab}
+        />
         <View style={[screenContentStyle, styles.content]}>
           {snapshot && (
             <StaleDataNotice

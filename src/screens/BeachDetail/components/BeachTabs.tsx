@@ -1,5 +1,5 @@
 import type { JSX } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Animated, StyleSheet, View } from 'react-native';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
 import type { BeachTab } from '../../../navigation/routes';
@@ -13,15 +13,27 @@ const TABS: readonly { tab: BeachTab; title: string }[] = [
 
 interface Props {
   selectedTab: BeachTab;
+  /** Fades in the backdrop that hides content behind the pinned tabs. */
+  backdropOpacity: Animated.AnimatedInterpolation<number>;
   onSelect(tab: BeachTab): void;
 }
 
-export function BeachTabs({ selectedTab, onSelect }: Props): JSX.Element {
+export function BeachTabs({
+  selectedTab,
+  backdropOpacity,
+  onSelect,
+}: Props): JSX.Element {
   const { colors, cardShadow } = useTheme();
   const selectedStyle = [cardShadow, { backgroundColor: colors.surface }];
 
   return (
-    <View style={[styles.backdrop, { backgroundColor: colors.backgroundTop }]}>
+    <View style={styles.frame}>
+      <Animated.View
+        style={[
+          StyleSheet.absoluteFill,
+          { backgroundColor: colors.backgroundTop, opacity: backdropOpacity },
+        ]}
+      />
       <View
         role="tablist"
         style={[styles.track, { backgroundColor: colors.track }]}
@@ -55,7 +67,7 @@ export function BeachTabs({ selectedTab, onSelect }: Props): JSX.Element {
 }
 
 const styles = StyleSheet.create({
-  backdrop: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md - 2 },
+  frame: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md - 2 },
   track: { flexDirection: 'row', borderRadius: radius.card - 2 },
   tab: { flex: 1, minHeight: MIN_TOUCH_SIZE, padding: 3 },
   thumb: {

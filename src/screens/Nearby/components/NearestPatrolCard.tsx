@@ -133,7 +133,7 @@ const styles = StyleSheet.create({
   eyebrow: { textTransform: 'uppercase', letterSpacing: 0.6 },
   title: { fontSize: 24, lineHeight: 30 },
   // The margin keeps the text clear of the flags.
-  text: { marginRight: 84 },
+  text: { marginRight: 76 },
   button: {
     alignSelf: 'flex-start',
     marginHorizontal: spacing.lg,

@@ -1,12 +1,27 @@
 import type { JSX } from 'react';
 import { StyleSheet } from 'react-native';
-import Svg, { Path } from 'react-native-svg';
+import Svg, { G, Path } from 'react-native-svg';
 import { FlyingFlag } from '../../../components/PatrolFlag';
 import { brandColors } from '../../../theme';
 
-const BARE_POLES_PATH = 'M58 92V42M104 90V24';
+/** A lifeguard tower with its shutter down. */
+function EmptyTower(): JSX.Element {
+  return (
+    <G transform="translate(106 92)">
+      <Path
+        d="M-15 0l4-26M15 0l-4-26M-14-6l25-17M14-6l-25-17"
+        stroke="#B99B66"
+        strokeWidth={2.4}
+        strokeLinecap="round"
+      />
+      <Path d="M-15-27v-23h30v23z" fill="#E4F1F1" />
+      <Path d="M-10-35v-10h20v10z" fill="#7FA6AD" />
+      <Path d="M-21-49l21-11l21 11zM-20-28h40v3h-40z" fill="#FFFFFF" />
+    </G>
+  );
+}
 
-/** The corner of sand on the card. The poles are bare when no one patrols. */
+/** The corner of sand on the card. Flags stand only for a patrol on now. */
 export function PatrolCardArt({
   hasFlags,
 }: {
@@ -22,12 +37,7 @@ export function PatrolCardArt({
           <FlyingFlag x={102} y={90} scale={1.18} />
         </>
       ) : (
-        <Path
-          d={BARE_POLES_PATH}
-          stroke="#FFFFFF"
-          strokeWidth={2.4}
-          strokeLinecap="round"
-        />
+        <EmptyTower />
       )}
     </Svg>
   );
