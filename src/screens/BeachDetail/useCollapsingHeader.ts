@@ -11,8 +11,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { HEADER_BAR_HEIGHT } from '../../components/HeaderBar';
 import { MIN_TITLE_HEIGHT } from './components/BeachTitle';
 
-/** The scroll distance over which the bar fades in. */
-const FADE_DISTANCE = 56;
+/** The scroll offsets between which the bar fades in, before the title meets it. */
+const BAR_FADE_RANGE = [16, 72];
 
 type ScrollEvent = NativeSyntheticEvent<NativeScrollEvent>;
 
@@ -57,7 +57,7 @@ export function useCollapsingHeader(): CollapsingHeader {
       scrollViewRef,
       pictureStyle: { height, transform },
       barOpacity: scrollY.interpolate({
-        inputRange: [titleHeight - FADE_DISTANCE, titleHeight],
+        inputRange: BAR_FADE_RANGE,
         outputRange: [0, 1],
         extrapolate: 'clamp',
       }),
@@ -83,5 +83,5 @@ export function useCollapsingHeader(): CollapsingHeader {
         }
       },
     };
-  }, [height, scrollY, titleHeight]);
+  }, [height, scrollY]);
 }

@@ -6,6 +6,7 @@ import {
 } from '@playwright/test';
 import { putJson } from '../../../dev/devServer';
 import { getOffsetToSydneyHourMs } from '../../../dev/sydneyTime';
+import { doubleTextSizeInPage } from './largeText';
 
 /** A phone's status bar and home indicator. */
 const SAFE_AREA_INSETS = { top: 44, bottom: 24 };
@@ -65,24 +66,8 @@ export class Preview {
     await this.page.waitForTimeout(300);
   }
 
-  /**
-   * Imitates the phone's 200% text size, which a browser does not report. It
-   * doubles all text, also where the app sets a lower limit for the phone.
-   */
   async doubleTextSize(): Promise<void> {
-    await this.page.evaluate(() => {
-      const rules = [...document.styleSheets].flatMap((sheet) => [
-        ...sheet.cssRules,
-      ]);
-      for (const rule of rules.filter((each) => each instanceof CSSStyleRule)) {
-        for (const property of ['font-size', 'line-height']) {
-          const value = rule.style.getPropertyValue(property);
-          if (value.endsWith('px')) {
-            rule.style.setProperty(property, `${2 * parseFloat(value)}px`);
-          }
-        }
-      }
-    });
+    await this.page.evaluate(doubleTextSizeInPage);
   }
 }
 

@@ -44,11 +44,7 @@ export const PatrolWeek = observer(function PatrolWeek({
             aria-label={`${day.weekday}: ${day.description}`}
             style={styles.day}
           >
-            <Text
-              variant="captionStrong"
-              maxFontSizeMultiplier={1.1}
-              style={styles.weekday}
-            >
+            <Text variant="captionStrong" style={styles.weekday}>
               {day.weekday}
             </Text>
             <PatrolDayTrack
@@ -95,8 +91,8 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.sm,
   },
-  weekday: { width: 46 },
-  hours: { minWidth: 118, maxWidth: '70%', textAlign: 'right' },
+  weekday: { minWidth: 46 },
+  hours: { minWidth: 118, flexShrink: 1, textAlign: 'right' },
   legend: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.lg },
   legendItem: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   dot: { width: 9, height: 9, borderRadius: radius.pill },
