@@ -49,13 +49,14 @@ async def set_database_existence(database_url: str, should_exist: bool) -> None:
 
 
 @contextmanager
-def create_temporary_database(purpose: str) -> Iterator[str]:
-    """Yield the URL of a new, migrated database, and drop it afterwards."""
+def create_temporary_database(purpose: str, is_migrated: bool = True) -> Iterator[str]:
+    """Yield the URL of a new database, and drop it afterwards."""
     server_url = os.environ.get("TEST_DATABASE_URL") or get_database_url()
     database_url = replace_database_name(server_url, f"flagside_{purpose}_{secrets.token_hex(4)}")
     try:
         asyncio.run(set_database_existence(database_url, should_exist=True))
-        upgrade_database(SecretStr(database_url))
+        if is_migrated:
+            upgrade_database(SecretStr(database_url))
         yield database_url
     finally:
         asyncio.run(set_database_existence(database_url, should_exist=False))

@@ -7,10 +7,12 @@ from typing import Any, ClassVar
 
 from geoalchemy2 import Geography, WKBElement
 from pydantic import SecretStr
-from sqlalchemy import Computed, DateTime, Double, MetaData, NullPool, Text
+from sqlalchemy import Computed, DateTime, Double, MetaData, NullPool, Text, event
 from sqlalchemy.dialects.postgresql import ARRAY
+from sqlalchemy.exc import DisconnectionError
 from sqlalchemy.ext.asyncio import AsyncConnection, AsyncEngine, create_async_engine
 from sqlalchemy.orm import DeclarativeBase, Mapped, mapped_column
+from sqlalchemy.pool import ConnectionPoolEntry
 
 POOL_TIMEOUT_S = 1.5
 CONNECT_TIMEOUT_S = 1.5
@@ -87,18 +89,27 @@ def create_engine(
     )
 
 
+def reject_closed_connection(_adapter: object, entry: ConnectionPoolEntry, _proxy: object) -> None:
+    """Make the pool replace a connection that the server closed while it was idle.
+
+    Unlike `pool_pre_ping`, this takes no round trip.
+    """
+    if entry.driver_connection is not None and entry.driver_connection.is_closed():
+        raise DisconnectionError
+
+
 def create_request_database(url: SecretStr, pool_size: int) -> Database:
     """Create the API's pool. Its short timeouts turn a frozen server into a quick error."""
-    return Database(
-        create_engine(
-            url,
-            CONNECT_TIMEOUT_S,
-            REQUEST_COMMAND_TIMEOUT_S,
-            pool_size=pool_size,
-            max_overflow=0,
-            pool_timeout=POOL_TIMEOUT_S,
-        )
+    engine = create_engine(
+        url,
+        CONNECT_TIMEOUT_S,
+        REQUEST_COMMAND_TIMEOUT_S,
+        pool_size=pool_size,
+        max_overflow=0,
+        pool_timeout=POOL_TIMEOUT_S,
     )
+    event.listen(engine.sync_engine, "checkout", reject_closed_connection)
+    return Database(engine)
 
 
 @asynccontextmanager

@@ -3,12 +3,10 @@
 They are coroutines, because FastAPI runs a plain function in a thread.
 """
 
-from collections.abc import AsyncIterator
 from datetime import datetime
 from typing import Annotated, cast
 
 from fastapi import Depends
-from sqlalchemy.ext.asyncio import AsyncConnection
 from starlette.requests import HTTPConnection
 
 from flagside.clock import Clock
@@ -36,12 +34,3 @@ SettingsDep = Annotated[Settings, Depends(get_settings)]
 ClockDep = Annotated[Clock, Depends(get_clock)]
 CurrentTimeDep = Annotated[datetime, Depends(get_current_time)]
 DatabaseDep = Annotated[Database, Depends(get_database)]
-
-
-async def begin_transaction(database: DatabaseDep) -> AsyncIterator[AsyncConnection]:
-    async with database.begin() as connection:
-        yield connection
-
-
-# The function scope commits before the response, so a failed commit cannot answer 200.
-TransactionDep = Annotated[AsyncConnection, Depends(begin_transaction, scope="function")]
