@@ -6,15 +6,16 @@ from collections.abc import Iterable, Iterator, Mapping, Sequence
 from dataclasses import dataclass
 from itertools import product
 
-from flagside.beaches.name_keys import NameKeys, build_name_keys
+from flagside.beaches.name_keys import build_name_keys
 
 EARTH_RADIUS_KM = 6371.0088
 
 PIECE_RADIUS_KM = 2.5
 SIMILAR_NAME_RADIUS_KM = 1.5
 
-# Wider than the largest `NameKeys.radius_km` at every Australian latitude.
-GRID_CELL_DEG = 0.2
+# Each cell is wider than the largest radius of its kind at every Australian latitude.
+EQUAL_NAME_CELL_DEG = 0.2
+SIMILAR_NAME_CELL_DEG = 0.02
 
 
 @dataclass(frozen=True, slots=True)
@@ -80,43 +81,56 @@ def _merge_pieces(records: Iterable[NamedPoint]) -> dict[str, str]:
     return beach_ids
 
 
-class BeachIndex:
-    """Beaches by name key and grid cell, so a lookup's cost is independent of size."""
+class KeyedGrid:
+    """Beaches by key and grid cell, so that a lookup reads only neighbours that share a key."""
 
-    def __init__(self, beaches: Iterable[NamedPoint]) -> None:
+    def __init__(self, cell_deg: float) -> None:
+        self._cell_deg = cell_deg
         self._beaches: dict[tuple[str, int, int], list[NamedPoint]] = defaultdict(list)
+
+    def add_beach(self, keys: Iterable[str], beach: NamedPoint) -> None:
+        row, column = self._get_cell(beach)
+        for key in keys:
+            self._beaches[key, row, column].append(beach)
+
+    def find_neighbours(self, keys: Iterable[str], point: NamedPoint) -> set[NamedPoint]:
+        row, column = self._get_cell(point)
+        cells = product(keys, (row - 1, row, row + 1), (column - 1, column, column + 1))
+        return {beach for cell in cells for beach in self._beaches.get(cell, ())}
+
+    def _get_cell(self, point: NamedPoint) -> tuple[int, int]:
+        return math.floor(point.lat / self._cell_deg), math.floor(point.lng / self._cell_deg)
+
+
+class BeachIndex:
+    def __init__(self, beaches: Iterable[NamedPoint]) -> None:
+        self._equal_name_grid = KeyedGrid(EQUAL_NAME_CELL_DEG)
+        self._similar_name_grid = KeyedGrid(SIMILAR_NAME_CELL_DEG)
         for beach in beaches:
             self.add_beach(beach)
 
     def add_beach(self, beach: NamedPoint) -> None:
         keys = build_name_keys(beach.name)
-        for key in keys.list_index_keys():
-            self._beaches[(key, *_get_grid_cell(beach))].append(beach)
+        self._equal_name_grid.add_beach([keys.primary], beach)
+        self._similar_name_grid.add_beach(keys.list_similarity_keys(), beach)
 
     def find_matches(self, record: NamedPoint) -> Iterator[Match]:
-        if not self._beaches:
-            return
         keys = build_name_keys(record.name)
-        for beach in self._find_candidates(keys, record):
+        namesakes = self._equal_name_grid.find_neighbours([keys.primary], record)
+        for beach in namesakes:
             distance_km = compute_distance_km(record, beach)
             # The service lists the patrolled sections of a long beach under separate ids.
             are_both_published = record.is_published and beach.is_published
-            if distance_km > (PIECE_RADIUS_KM if are_both_published else keys.radius_km):
-                continue
-            beach_keys = build_name_keys(beach.name)
-            if keys.primary == beach_keys.primary:
+            if distance_km <= (PIECE_RADIUS_KM if are_both_published else keys.radius_km):
                 yield Match(False, distance_km, beach.id)
-            elif distance_km <= SIMILAR_NAME_RADIUS_KM and keys.is_similar(beach_keys):
-                yield Match(True, distance_km, beach.id)
 
-    def _find_candidates(self, keys: NameKeys, record: NamedPoint) -> set[NamedPoint]:
-        row, column = _get_grid_cell(record)
-        index_keys = product(
-            keys.list_index_keys(),
-            (row - 1, row, row + 1),
-            (column - 1, column, column + 1),
-        )
-        return {beach for key in index_keys for beach in self._beaches.get(key, ())}
+        neighbours = self._similar_name_grid.find_neighbours(keys.list_similarity_keys(), record)
+        for beach in neighbours - namesakes:
+            distance_km = compute_distance_km(record, beach)
+            if distance_km <= SIMILAR_NAME_RADIUS_KM and keys.is_similar(
+                build_name_keys(beach.name)
+            ):
+                yield Match(True, distance_km, beach.id)
 
 
 def compute_distance_km(first: NamedPoint, second: NamedPoint) -> float:
@@ -128,7 +142,3 @@ def compute_distance_km(first: NamedPoint, second: NamedPoint) -> float:
         + math.cos(first_lat) * math.cos(second_lat) * math.sin(lng_difference / 2) ** 2
     )
     return 2 * EARTH_RADIUS_KM * math.asin(math.sqrt(haversine))
-
-
-def _get_grid_cell(point: NamedPoint) -> tuple[int, int]:
-    return math.floor(point.lat / GRID_CELL_DEG), math.floor(point.lng / GRID_CELL_DEG)

@@ -49,9 +49,9 @@ class NameKeys:
     # The primary keys of other names that the same beach may have.
     variants: tuple[str, ...]
 
-    def list_index_keys(self) -> set[str]:
-        """Equal or similar names share one of these: a typo leaves one end of a name intact."""
-        affixes = (f"{self.primary[:AFFIX_LENGTH]}*", f"*{self.primary[-AFFIX_LENGTH:]}")
+    def list_similarity_keys(self) -> set[str]:
+        """Similar names share one of these: a typo leaves one end of the first word intact."""
+        affixes = (f"{self.stems[0][:AFFIX_LENGTH]}*", f"*{self.stems[0][-AFFIX_LENGTH:]}")
         return {self.primary, *self.variants, *affixes}
 
     def is_similar(self, other: "NameKeys") -> bool:

@@ -1,21 +1,24 @@
 """The SQL behind writes to beach profiles."""
 
+import logging
 from collections.abc import Iterable, Sequence
 from datetime import datetime
 from typing import Any
 
-from sqlalchemy import Double, Text, any_, bindparam, case, func, select
+from sqlalchemy import ColumnElement, Double, Text, any_, bindparam, func, select
 from sqlalchemy.dialects.postgresql import ARRAY, insert
 from sqlalchemy.ext.asyncio import AsyncConnection
 
 from flagside.beaches.aliases import IDS
-from flagside.beaches.matching import GRID_CELL_DEG, NamedPoint
+from flagside.beaches.matching import EQUAL_NAME_CELL_DEG, NamedPoint
 from flagside.beaches.models import Beach, BeachOrigin
 from flagside.beaches.profile_schemas import BeachProfile
 from flagside.database import Base
 from flagside.places.models import Place, PlaceKind
 from flagside.search.normalisation import normalise_name
 from flagside.sql import build_constant, build_distance, build_radius_filter
+
+logger = logging.getLogger(__name__)
 
 Row = dict[str, Any]
 
@@ -52,15 +55,15 @@ async def list_match_candidates(
     lats, lngs = [point.lat for point in points], [point.lng for point in points]
     result = await connection.execute(
         select(Beach.id, Beach.name, Beach.lat, Beach.lng, is_published).where(
-            Beach.lat.between(min(lats) - GRID_CELL_DEG, max(lats) + GRID_CELL_DEG),
-            Beach.lng.between(min(lngs) - GRID_CELL_DEG, max(lngs) + GRID_CELL_DEG),
+            Beach.lat.between(min(lats) - EQUAL_NAME_CELL_DEG, max(lats) + EQUAL_NAME_CELL_DEG),
+            Beach.lng.between(min(lngs) - EQUAL_NAME_CELL_DEG, max(lngs) + EQUAL_NAME_CELL_DEG),
         )
     )
     return [NamedPoint(*row) for row in result]
 
 
 async def derive_areas(connection: AsyncConnection, rows: Sequence[Row]) -> list[str]:
-    """Name the area of each of `rows` after the nearest town in its state."""
+    """Name the area of each of `rows` after the nearest town, or else region, in its state."""
     if not rows:
         return []
     points = (
@@ -73,20 +76,29 @@ async def derive_areas(connection: AsyncConnection, rows: Sequence[Row]) -> list
         .render_derived()
     )
     origin = func.geography(func.ST_MakePoint(points.c.lng, points.c.lat))
-    distance_m = build_distance(Place.location, origin)
-    area = (
-        select(case((distance_m <= AREA_RADIUS_KM * 1000, Place.name), else_="Near " + Place.name))
-        .where(
-            build_radius_filter(Place.location, origin, NEAR_AREA_RADIUS_KM),
-            Place.state == points.c.state,
-            Place.kind != PlaceKind.REGION,
+
+    def select_nearest_name(radius_km: int, kind_filter: ColumnElement[bool]) -> ColumnElement[str]:
+        return (
+            select(Place.name)
+            .where(
+                build_radius_filter(Place.location, origin, radius_km),
+                Place.state == points.c.state,
+                kind_filter,
+            )
+            .order_by(build_distance(Place.location, origin))
+            .limit(build_constant(1))
+            .correlate(points)
+            .scalar_subquery()
         )
-        .order_by(distance_m)
-        .limit(build_constant(1))
-        .correlate(points)
-        .scalar_subquery()
+
+    is_region = Place.kind == PlaceKind.REGION
+    area = func.coalesce(
+        select_nearest_name(AREA_RADIUS_KM, ~is_region),
+        select_nearest_name(AREA_RADIUS_KM, is_region),
+        "Near " + select_nearest_name(NEAR_AREA_RADIUS_KM, ~is_region),
+        REMOTE_AREA,
     )
-    statement = select(func.coalesce(area, REMOTE_AREA)).select_from(points)
+    statement = select(area).select_from(points)
     return list(await connection.scalars(statement.order_by(points.c.ordinal)))
 
 
@@ -96,6 +108,8 @@ async def upsert_profile_rows(
     for start in range(0, len(rows), WRITE_BATCH_SIZE):
         batch = rows[start : start + WRITE_BATCH_SIZE]
         await upsert_rows(connection, Beach, [_add_derived_columns(row, now) for row in batch])
+        if len(rows) > WRITE_BATCH_SIZE:
+            logger.info("Wrote %d of %d beaches", start + len(batch), len(rows))
 
 
 def _add_derived_columns(row: Row, now: datetime) -> Row:

@@ -1,31 +1,25 @@
 """The `flagside import` and `flagside merge-beaches` commands."""
 
 import asyncio
-from collections.abc import Awaitable, Callable, Iterator
-from contextlib import contextmanager
+from collections.abc import Awaitable, Callable
 from datetime import date, datetime
 from functools import partial
 from pathlib import Path
 from typing import Annotated, TypeVar
 
 import typer
-from asyncpg import PostgresError
-from sqlalchemy.exc import DBAPIError
 from sqlalchemy.ext.asyncio import AsyncConnection
 
 from flagside.beaches.merging import MAX_MERGE_DISTANCE_KM, merge_beaches
-from flagside.clock import SystemClock
-from flagside.database import open_batch_database
-from flagside.errors import DomainError
 from flagside.imports import service
 from flagside.imports.cell_parsers import parse_date
 from flagside.imports.csv_formats import BEACH_FORMAT, PATROL_FORMAT, PLACE_FORMAT
 from flagside.imports.csv_records import CsvFormat, CsvRecords, RecordT, read_csv_records
-from flagside.imports.errors import InvalidFileError
 from flagside.imports.geonames import read_geonames_file
 from flagside.imports.osm import read_osm_file
 from flagside.imports.rosters import RosterOptions
-from flagside.settings import DatabaseSettings, load_settings
+from flagside.imports.runner import exit_on_error, run_transaction
+from flagside.logs import configure_logging
 
 T = TypeVar("T")
 
@@ -102,8 +96,8 @@ def merge_beach_pair(
             "reports moved": result.report_count,
         }
 
-    with _exit_on_error():
-        asyncio.run(_run_transaction(merge_pair, dry_run))
+    with exit_on_error():
+        asyncio.run(run_transaction(merge_pair, dry_run))
 
 
 def _read_csv(csv_format: CsvFormat[RecordT], path: Path) -> CsvRecords[RecordT]:
@@ -120,36 +114,11 @@ def _run_import(
     write: Callable[[AsyncConnection, T, datetime], Awaitable[service.Counts]],
     dry_run: bool,
 ) -> None:
-    with _exit_on_error():
+    configure_logging()  # Large writes log their progress.
+    with exit_on_error():
         typer.echo(f"Reading {path.name}", err=True)
         content = read(path)
         typer.echo("Matching and writing", err=True)
         asyncio.run(
-            _run_transaction(lambda connection, now: write(connection, content, now), dry_run)
+            run_transaction(lambda connection, now: write(connection, content, now), dry_run)
         )
-
-
-async def _run_transaction(
-    write: Callable[[AsyncConnection, datetime], Awaitable[service.Counts]], dry_run: bool
-) -> None:
-    database_url = load_settings(DatabaseSettings).database_url
-    async with open_batch_database(database_url) as database, database.begin() as connection:
-        counts = await write(connection, SystemClock().now())
-        if dry_run:
-            await connection.rollback()
-    for label, count in counts.items():
-        typer.echo(f"{count:>9,} {label}")
-    typer.echo("Dry run: nothing was written." if dry_run else "Committed.")
-
-
-@contextmanager
-def _exit_on_error() -> Iterator[None]:
-    try:
-        yield
-    except (InvalidFileError, DomainError) as error:
-        raise SystemExit(f"{error}\nNothing was written.") from error
-    except (OSError, PostgresError, DBAPIError) as error:
-        cause = error.orig if isinstance(error, DBAPIError) else error
-        raise SystemExit(
-            f"{cause}\nCheck DATABASE_URL, and that `flagside migrate` has run."
-        ) from error
