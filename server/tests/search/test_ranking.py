@@ -45,7 +45,7 @@ async def test_inland_match_does_not_hide_a_misspelt_beach(rows, search):
 async def test_results_stop_at_20_beaches_and_3_places(rows, search):
     for index in range(21):
         await rows.add_beach(f"sandy-{index}")
-        await rows.add_place(f"sandy-{index}")
+        await rows.add_place(f"sandy-{index}", is_coastal=True)
 
     results = await search("sa")
 
@@ -115,3 +115,10 @@ async def test_two_letters_match_only_the_start_of_a_name(rows, find_beach_ids):
     await rows.add_beach("rose-bay")
 
     assert await find_beach_ids("ba") == ["balmoral-beach"]
+
+
+async def test_inland_namesake_of_a_beach_is_not_listed(rows, find_place_ids):
+    await rows.add_beach("washpool-beach")
+    await rows.add_place("washpool")
+
+    assert await find_place_ids("washpool") == []

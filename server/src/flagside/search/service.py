@@ -36,11 +36,13 @@ async def find_matches(connection: AsyncConnection, query: str) -> Matches:
 def choose_places(matches: Matches) -> list[Place]:
     """Drop the places that would push a better beach down the screen, which lists places first.
 
-    The best place stays if it is coastal, because it leads to the beaches around it.
+    A coastal place leads to the beaches around it, so it stays on a tie, or if it is the best.
     """
     beach_score = matches.beaches.best_score
     return [
         match.place
         for index, match in enumerate(matches.places)
-        if beach_score is None or match.score <= beach_score or (index == 0 and match.is_coastal)
+        if beach_score is None
+        or match.score < beach_score
+        or (match.is_coastal and (match.score == beach_score or index == 0))
     ]
