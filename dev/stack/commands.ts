@@ -44,7 +44,8 @@ function createViteCommand(
   const urls = getUrls(settings);
   return {
     name: 'preview',
-    command: `node_modules/.bin/vite ${viteArguments} --config dev/vite.config.mts --logLevel warn`,
+    // Without --bypass-lock, Vite refuses to run beside another stack's.
+    command: `node_modules/.bin/vite ${viteArguments} --bypass-lock --config dev/vite.config.mts --logLevel warn`,
     cwd: PROJECT_DIRECTORY,
     env: {
       VITE_API_URL: urls.api,
@@ -72,7 +73,7 @@ export function createSetupCommands(settings: StackSettings): StackCommand[] {
   // Vite's dev server reloads the page when a file changes or it discovers a
   // dependency, which would interrupt a test. A build does not.
   const buildArguments =
-    'build --bypass-lock --mode development --minify false --emptyOutDir --outDir "$PREVIEW_DIRECTORY"';
+    'build --mode development --minify false --emptyOutDir --outDir "$PREVIEW_DIRECTORY"';
   return [prepare, createViteCommand(settings, buildArguments)];
 }
 
@@ -88,7 +89,7 @@ export function createServiceCommands(settings: StackSettings): StackCommand[] {
 
   const portArguments = `--port ${ports.PREVIEW_PORT} --strictPort`;
   if (settings.isTemporary) {
-    const previewArguments = `preview --bypass-lock --outDir "$PREVIEW_DIRECTORY" ${portArguments}`;
+    const previewArguments = `preview --outDir "$PREVIEW_DIRECTORY" ${portArguments}`;
     return [...serverCommands, createViteCommand(settings, previewArguments)];
   }
   return [
