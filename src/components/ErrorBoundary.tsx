@@ -28,11 +28,16 @@ function CrashMessage({ onRetry }: { onRetry(): void }): JSX.Element {
   );
 }
 
+interface Props extends PropsWithChildren {
+  /** Shown after a crash, in place of the full-screen message. */
+  fallback?: JSX.Element;
+}
+
 interface State {
   hasCrashed: boolean;
 }
 
-export class ErrorBoundary extends Component<PropsWithChildren, State> {
+export class ErrorBoundary extends Component<Props, State> {
   state: State = { hasCrashed: false };
 
   static getDerivedStateFromError(): State {
@@ -44,10 +49,13 @@ export class ErrorBoundary extends Component<PropsWithChildren, State> {
   }
 
   render(): ReactNode {
-    return this.state.hasCrashed ? (
-      <CrashMessage onRetry={() => this.setState({ hasCrashed: false })} />
-    ) : (
-      this.props.children
+    if (!this.state.hasCrashed) {
+      return this.props.children;
+    }
+    return (
+      this.props.fallback ?? (
+        <CrashMessage onRetry={() => this.setState({ hasCrashed: false })} />
+      )
     );
   }
 }

@@ -10,6 +10,9 @@ export type LocationResult =
   | { status: 'denied' }
   | { status: 'unavailable' };
 
+/** `best` is a new satellite fix, which takes longer and can fail indoors. */
+export type FixAccuracy = 'standard' | 'best';
+
 export interface LocationService {
   /**
    * Shows the system prompt if the system still allows it, and resolves once
@@ -20,5 +23,5 @@ export interface LocationService {
    * Reads the position without prompting, and never rejects. An approximate
    * grant counts as granted. `LocationStore` gives up after 20 seconds.
    */
-  getCurrentFix(): Promise<LocationResult>;
+  getCurrentFix(accuracy?: FixAccuracy): Promise<LocationResult>;
 }

@@ -2,6 +2,7 @@ import { makeAutoObservable, observableRef } from 'mobx';
 import { SECOND_MS } from '../domain/durations';
 import { getDistanceKm, type Position } from '../domain/position';
 import type {
+  FixAccuracy,
   LocationFix,
   LocationResult,
   LocationService,
@@ -44,22 +45,31 @@ export class LocationStore {
     return this.pendingAttempt;
   }
 
+  /** Replaces `fix` with a satellite fix, and resolves to whether one came. */
+  async refineFix(): Promise<boolean> {
+    const result = await this.getFixWithTimeout('best');
+    if (result.status === 'located') {
+      this.applyResult(result);
+    }
+    return result.status === 'located';
+  }
+
   private async runAttempt(): Promise<void> {
     if (this.status === 'idle') {
       this.setStatus('prompting');
       await this.location.requestPermission();
     }
     this.setStatus('locating');
-    this.applyResult(await this.getFixWithTimeout());
+    this.applyResult(await this.getFixWithTimeout('standard'));
   }
 
-  private getFixWithTimeout(): Promise<LocationResult> {
+  private getFixWithTimeout(accuracy: FixAccuracy): Promise<LocationResult> {
     return new Promise((resolve) => {
       const timeoutId = setTimeout(
         () => resolve({ status: 'unavailable' }),
         LOCATION_TIMEOUT_MS,
       );
-      this.location.getCurrentFix().then((result) => {
+      this.location.getCurrentFix(accuracy).then((result) => {
         clearTimeout(timeoutId);
         resolve(result);
       });
