@@ -2,7 +2,6 @@
 
 import asyncio
 import json
-import os
 import secrets
 
 from redis.asyncio import Redis
@@ -121,12 +120,3 @@ class TcpProxy:
         self.set_state("down")
         self.server.close()
         await self.server.wait_closed()
-
-
-def build_environment(settings):
-    """Return the variables that point another process at the test's database and Redis keys."""
-    return os.environ | {
-        "DATABASE_URL": settings.database_url.get_secret_value(),
-        "REDIS_URL": settings.redis_url.get_secret_value(),
-        "REDIS_KEY_PREFIX": settings.redis_key_prefix,
-    }

@@ -1,9 +1,8 @@
 import asyncio
 
-from sqlalchemy import delete
-
 from flagside.alerts.outbox import BATCH_SIZE, record_beach_changes
-from flagside.beaches.models import Beach
+from flagside.beaches.merging import merge_beaches
+from tests.builders import NOW
 from tests.publishing.publisher import format_time
 
 
@@ -143,13 +142,13 @@ async def test_profile_and_roster_writes_notify_watchers(publisher, connect_devi
 
 
 async def test_follower_and_watcher_of_a_merged_id_still_get_events(
-    publisher, connect_device, rows, flush_events
+    publisher, connect_device, rows, database, flush_events
 ):
     device = await connect_device("old-bondi")
     await device.follow_beach(await rows.add_beach("old-bondi"))
-    await rows.execute(delete(Beach).where(Beach.id == "old-bondi"))
-    await rows.add_alias("old-bondi")
-    await publisher.publish_report()
+    await publisher.publish_report(beachId="old-bondi")
+    async with database.begin() as connection:
+        await merge_beaches(connection, "bondi-beach", "old-bondi", now=NOW)
 
     await flush_events()
 

@@ -2,11 +2,8 @@
 
 import asyncio
 import secrets
-import subprocess
-import sys
 from contextlib import AsyncExitStack, ExitStack
 from datetime import UTC, datetime
-from pathlib import Path
 from types import SimpleNamespace
 
 import httpx
@@ -16,29 +13,19 @@ from websockets.asyncio.client import connect
 from dev.databases import get_redis_url
 from dev.mail_server import start_mail_server
 from dev.processes import find_free_port
+from dev.task_processes import build_environment, delete_redis_keys, run_flagside
 from flagside.hazards.write_schemas import ReportPublication
 from flagside.hazards.write_service import publish_report
 from flagside.settings import Settings
 from tests.alerts.support import (
     TIMEOUT_S,
     Device,
-    build_environment,
     wait_for_subscribers,
     wait_until,
 )
-from tests.publishing.conftest import delete_redis_keys
 from tests.publishing.publisher import PUBLISHER_KEY, Publisher, build_report
 
-COMMAND = Path(sys.executable).with_name("flagside")
 API_COUNT = 2
-
-
-def start_process(resources, arguments, environment, log_file):
-    process = subprocess.Popen(
-        [COMMAND, *arguments], env=environment, stdout=log_file, stderr=log_file
-    )
-    resources.callback(process.wait)
-    resources.callback(process.kill)
 
 
 @pytest.fixture(scope="module")
@@ -69,7 +56,7 @@ async def stack(database_url, tmp_path_factory):
             ["worker"],
             ["scheduler"],
         ):
-            start_process(resources, arguments, environment, log_file)
+            resources.enter_context(run_flagside(arguments, environment, log_file))
         await wait_for_subscribers(settings, API_COUNT)
         yield SimpleNamespace(ports=ports, messages=messages, log_path=log_path)
 

@@ -1,14 +1,7 @@
 import pytest
-from redis import Redis
 
-from dev.databases import get_redis_url
+from dev.task_processes import delete_redis_keys
 from tests.publishing.publisher import PUBLISHER_KEY, Publisher
-
-
-def delete_redis_keys(prefix):
-    with Redis.from_url(get_redis_url()) as redis:
-        for key in redis.scan_iter(f"{prefix}*", count=1000):
-            redis.delete(key)
 
 
 @pytest.fixture

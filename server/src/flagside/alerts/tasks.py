@@ -51,10 +51,10 @@ def register_tasks(celery_app: Celery, settings: Settings, clock: Clock) -> None
     celery_app.add_periodic_task(MAIL_RETRY_INTERVAL_S, run_mail_task.s(), expires=RETRY_EXPIRY_S)
 
 
-def enqueue_tasks(task_queue: Celery, *names: str) -> None:
-    """Start tasks ahead of their periodic run. This blocks, so call it from a thread."""
+def enqueue_delivery(task_queue: Celery) -> None:
+    """Start the tasks ahead of their periodic run. This blocks, so call it from a thread."""
     try:
-        for name in names:
-            task_queue.send_task(name)
+        # The mail task starts when delivery ends, so that it takes no time from an alert.
+        task_queue.send_task(DELIVERY_TASK, link=task_queue.signature(MAIL_TASK, immutable=True))
     except Exception as error:
         logger.warning("Enqueueing failed with %s; the periodic run retries", type(error).__name__)

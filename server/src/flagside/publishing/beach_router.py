@@ -14,7 +14,7 @@ from flagside.patrols.roster_service import replace_patrol_rosters
 from flagside.publishing.authentication import PublisherRoute
 from flagside.publishing.schemas import PublishedBeach, PublishedRoster
 
-router = APIRouter(prefix="/beaches/{beachId}", route_class=PublisherRoute)
+router = APIRouter(prefix="/publishing/beaches/{beachId}", route_class=PublisherRoute)
 
 
 @router.put("")

@@ -15,7 +15,7 @@ from flagside.schemas import Identifier
 
 MAX_PHOTO_REQUEST_BYTES = 10 * 1024 * 1024
 
-router = APIRouter(prefix="/reports/{reportId}", route_class=PublisherRoute)
+router = APIRouter(prefix="/publishing/reports/{reportId}", route_class=PublisherRoute)
 
 
 async def get_photo_store(settings: SettingsDep) -> PhotoStore:

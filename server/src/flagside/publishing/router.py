@@ -2,19 +2,17 @@
 
 from fastapi import APIRouter, BackgroundTasks, Depends, Request
 
-from flagside.alerts.tasks import DELIVERY_TASK, MAIL_TASK, enqueue_tasks
+from flagside.alerts.tasks import enqueue_delivery
 from flagside.publishing import beach_router, report_router
 from flagside.publishing.authentication import bearer_scheme
 
 
 async def schedule_delivery(request: Request, background_tasks: BackgroundTasks) -> None:
     """Enqueue the tasks after a successful response, so that Redis cannot delay or fail a write."""
-    task_queue = request.app.state.task_queue
-    background_tasks.add_task(enqueue_tasks, task_queue, DELIVERY_TASK, MAIL_TASK)
+    background_tasks.add_task(enqueue_delivery, request.app.state.task_queue)
 
 
 router = APIRouter(
-    prefix="/publishing",
     tags=["publishing"],
     # bearer_scheme only documents the key. Each router's PublisherRoute checks it.
     dependencies=[Depends(bearer_scheme), Depends(schedule_delivery)],
