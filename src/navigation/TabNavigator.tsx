@@ -3,6 +3,7 @@ import {
   type BottomTabBarProps,
 } from '@react-navigation/bottom-tabs';
 import type { JSX } from 'react';
+import { useFollowRefusalToast } from '../hooks/useFollowRefusalToast';
 import { MapScreen } from '../screens/Map/MapScreen';
 import { NearbyScreen } from '../screens/Nearby/NearbyScreen';
 import { SafetyScreen } from '../screens/Safety/SafetyScreen';
@@ -20,6 +21,7 @@ function renderTabBar(props: BottomTabBarProps): JSX.Element {
 
 export function TabNavigator(): JSX.Element {
   useNotificationNavigation();
+  useFollowRefusalToast();
   return (
     <Tab.Navigator tabBar={renderTabBar} screenOptions={{ headerShown: false }}>
       <Tab.Screen name="Nearby" component={NearbyScreen} />

@@ -35,7 +35,9 @@ export class RootStore {
     this.conditions = new StoreRegistry((id) => new ConditionsStore(core, id));
     this.search = new SearchStore(core);
     this.map = new MapStore(core);
-    this.saved = new SavedStores(core, (id) => this.cacheBeach(id));
+    this.saved = new SavedStores(core, this.details, (id) =>
+      this.cacheBeach(id),
+    );
     this.guide = new GuideStore(core);
   }
 
@@ -57,9 +59,11 @@ export class RootStore {
   }
 
   /** Fetches what Beach Detail needs to open offline. */
-  private cacheBeach(beachId: string): void {
-    this.details.getStore(beachId).load();
-    this.conditions.getStore(beachId).load();
+  private cacheBeach(beachId: string): Promise<unknown> {
+    return Promise.all([
+      this.details.getStore(beachId).load(),
+      this.conditions.getStore(beachId).load(),
+    ]);
   }
 
   /** Polls an unreachable server, since no network event marks its return. */

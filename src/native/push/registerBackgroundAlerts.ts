@@ -1,6 +1,10 @@
-import notifee from '@notifee/react-native';
+import BackgroundFetch from 'react-native-background-fetch';
 import type { AppServices } from '../../services/AppServices';
+import { checkAlertsInBackground } from '../../stores/checkAlertsInBackground';
+import { scheduleBackgroundFetch } from './scheduleBackgroundFetch';
 
-export function registerBackgroundAlerts(_services: AppServices): void {
-  notifee.onBackgroundEvent(async () => {});
+export function registerBackgroundAlerts(services: AppServices): void {
+  scheduleBackgroundFetch(BackgroundFetch, () =>
+    checkAlertsInBackground(services),
+  );
 }

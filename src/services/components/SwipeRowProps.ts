@@ -4,5 +4,6 @@ export interface SwipeRowProps {
   children: ReactNode;
   /** Drawn behind the row while it is dragged. */
   action: ReactNode;
-  onSwipe(): void;
+  /** A row that is still mounted when this resolves slides back. */
+  onSwipe(): Promise<void>;
 }
