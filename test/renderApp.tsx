@@ -9,6 +9,7 @@ import { buildBeach, NOW, SYDNEY_OFFSET_MINUTES } from './builders';
 import { FakeServer } from './fakeServer/FakeServer';
 import { BeachMap } from './standIns/BeachMap';
 import { DateTimePicker } from './standIns/DateTimePicker';
+import { ScrubArea } from './standIns/ScrubArea';
 import { SwipeRow } from './standIns/SwipeRow';
 
 const SAFE_AREA_METRICS = {
@@ -20,6 +21,7 @@ const STAND_INS: NativeComponents = {
   Gradient: () => null,
   GestureRoot: View,
   SwipeRow,
+  ScrubArea,
   DateTimePicker,
   BeachMap,
 };

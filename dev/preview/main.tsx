@@ -1,5 +1,6 @@
 import { createRoot, type Root } from 'react-dom/client';
 import { App } from '../../src/App';
+import { ScrubArea } from '../../src/native/ScrubArea';
 import { GestureRoot, SwipeRow } from '../../src/native/SwipeRow';
 import { openWebSocket } from '../../src/services/EventSocket';
 import type { NativeComponents } from '../../src/services/NativeComponents';
@@ -39,6 +40,7 @@ const components: NativeComponents = {
   Gradient,
   GestureRoot,
   SwipeRow,
+  ScrubArea,
   DateTimePicker,
   // `?map=none` shows a build that has no Mapbox token.
   BeachMap: query.get('map') === 'none' ? null : BeachMap,

@@ -3,6 +3,7 @@ import type { BuildSettings } from './buildSettings';
 import { DateTimePicker } from './DateTimePicker';
 import { Gradient } from './Gradient';
 import { createBeachMap } from './map/createBeachMap';
+import { ScrubArea } from './ScrubArea';
 import { GestureRoot, SwipeRow } from './SwipeRow';
 
 export function createNativeComponents({
@@ -12,6 +13,7 @@ export function createNativeComponents({
     Gradient,
     GestureRoot,
     SwipeRow,
+    ScrubArea,
     DateTimePicker,
     BeachMap:
       mapboxAccessToken === null ? null : createBeachMap(mapboxAccessToken),

@@ -2,6 +2,7 @@ import type { ComponentType, PropsWithChildren } from 'react';
 import type { BeachMapProps } from './components/BeachMapProps';
 import type { DateTimePickerProps } from './components/DateTimePickerProps';
 import type { GradientProps } from './components/GradientProps';
+import type { ScrubAreaProps } from './components/ScrubAreaProps';
 import type { SwipeRowProps } from './components/SwipeRowProps';
 
 /** Components with native code. An entry point hands them to `App`. */
@@ -10,6 +11,7 @@ export interface NativeComponents {
   Gradient: ComponentType<GradientProps>;
   GestureRoot: ComponentType<PropsWithChildren>;
   SwipeRow: ComponentType<SwipeRowProps>;
+  ScrubArea: ComponentType<ScrubAreaProps>;
   DateTimePicker: ComponentType<DateTimePickerProps>;
   /** Null in a build without a Mapbox token. */
   BeachMap: ComponentType<BeachMapProps> | null;
