@@ -1,3 +1,4 @@
+import * as FileSystem from '@dr.pogodin/react-native-fs';
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import Geolocation from '@react-native-community/geolocation';
 import NetInfo from '@react-native-community/netinfo';
@@ -15,12 +16,12 @@ import { openWebSocket } from '../services/EventSocket';
 import type { BuildSettings } from './buildSettings';
 import { createAppLifecycle } from './createAppLifecycle';
 import { createExternalApps } from './createExternalApps';
+import { createFileStorage } from './createFileStorage';
 import {
   createAndroidLocationService,
   createIosLocationService,
 } from './createLocationService';
 import { createNetworkMonitor } from './createNetworkMonitor';
-import { nativeFileStorage } from './nativeFileStorage';
 import { createNativePushService } from './push/createNativePushService';
 
 export function createNativeServices(settings: BuildSettings): AppServices {
@@ -37,7 +38,7 @@ export function createNativeServices(settings: BuildSettings): AppServices {
         ? createAndroidLocationService(Geolocation, PermissionsAndroid)
         : createIosLocationService(Geolocation),
     storage,
-    files: nativeFileStorage,
+    files: createFileStorage(FileSystem),
     network: createNetworkMonitor(NetInfo),
     lifecycle: createAppLifecycle(AppState),
     externalApps: createExternalApps(Linking, Share),

@@ -1,11 +1,40 @@
-import type { JSX } from 'react';
-import { Screen } from '../../components/Screen';
-import { ScreenTitle } from '../../components/ScreenTitle';
+import { observer } from 'mobx-react-lite';
+import { Button } from '../../components/Button';
+import { HeaderBar } from '../../components/HeaderBar';
+import { ScrollScreen } from '../../components/ScrollScreen';
+import { StateMessage } from '../../components/StateMessage';
+import { listMentionedArticles } from '../../domain/guide';
+import { useGuide } from '../../hooks/useGuide';
+import type { RootScreenProps } from '../../navigation/routes';
+import { ArticlePage } from './components/ArticlePage';
 
-export function ArticleScreen(): JSX.Element {
+export const ArticleScreen = observer(function ArticleScreen({
+  route,
+  navigation,
+}: RootScreenProps<'Article'>) {
+  const guide = useGuide();
+  const article = guide.getArticle(route.params.articleId);
+
+  if (article === null) {
+    return (
+      <ScrollScreen header={<HeaderBar title="Safety guide" />}>
+        <StateMessage
+          icon="book-open-variant"
+          title="This article isn't on your phone"
+        >
+          <Button
+            title="See all topics"
+            onPress={() => navigation.popTo('Tabs', { screen: 'Safety' })}
+          />
+        </StateMessage>
+      </ScrollScreen>
+    );
+  }
   return (
-    <Screen>
-      <ScreenTitle title="Article" />
-    </Screen>
+    <ArticlePage
+      key={`${article.id}.${article.version}`}
+      article={article}
+      mentionedArticles={listMentionedArticles(article, guide.articles)}
+    />
   );
-}
+});

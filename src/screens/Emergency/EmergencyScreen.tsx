@@ -1,11 +1,35 @@
 import type { JSX } from 'react';
-import { Screen } from '../../components/Screen';
-import { ScreenTitle } from '../../components/ScreenTitle';
+import { HeaderBar } from '../../components/HeaderBar';
+import { IconDisc } from '../../components/IconDisc';
+import { LinkCard } from '../../components/LinkCard';
+import { Notice } from '../../components/Notice';
+import { ScrollScreen } from '../../components/ScrollScreen';
+import { useOpenArticle } from '../../hooks/useOpenArticle';
+import { CallButton } from './components/CallButton';
+import { LocationCard } from './components/LocationCard';
+import { RescueSteps } from './components/RescueSteps';
+import { useFreshFix } from './useFreshFix';
 
 export function EmergencyScreen(): JSX.Element {
+  const openArticle = useOpenArticle();
+  useFreshFix();
+
   return (
-    <Screen>
-      <ScreenTitle title="Emergency" />
-    </Screen>
+    <ScrollScreen header={<HeaderBar title="Emergency" />}>
+      <CallButton />
+      <LocationCard />
+      <Notice
+        icon="signal-off"
+        title="No phone coverage?"
+        text="Try 000 anyway: it uses any network in range. If it fails, so will 112 and texts. Send someone for help, or use a distress beacon."
+      />
+      <LinkCard
+        icon={<IconDisc icon="heart-pulse" color="danger" fill="dangerFill" />}
+        title="How to give CPR"
+        text="If they are unresponsive and not breathing normally"
+        onPress={() => openArticle('cpr')}
+      />
+      <RescueSteps />
+    </ScrollScreen>
   );
 }
