@@ -1,7 +1,5 @@
 """The real API with development settings, an adjustable clock and CORS for the preview."""
 
-import logging
-
 import typer
 from fastapi import APIRouter, FastAPI
 from pydantic import Field
@@ -34,7 +32,6 @@ def set_clock_offset(offset: ClockOffset) -> ClockOffset:
 
 
 def create_dev_app() -> FastAPI:
-    logging.getLogger("flagside.requests").setLevel(logging.WARNING)
     app = create_app(load_dev_settings(), DevClock())
     app.include_router(clock_router)
     app.add_middleware(

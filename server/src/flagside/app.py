@@ -83,7 +83,7 @@ def create_app(settings: Settings, clock: Clock) -> FastAPI:
     app.add_middleware(GZipMiddleware, compresslevel=GZIP_LEVEL)
     app.add_middleware(BodyLimitMiddleware)
     app.add_middleware(RateLimitMiddleware, limiter=app.state.rate_limiter)
-    app.add_middleware(RequestLogMiddleware)
+    app.add_middleware(RequestLogMiddleware, min_duration_ms=settings.log_min_duration_ms)
     return app
 
 

@@ -15,6 +15,8 @@ from flagside.settings import Settings, load_settings
 PRODUCTION_APP_FACTORY = "flagside.serving:create_production_app"
 MAX_SOCKET_MESSAGE_BYTES = 64 * 1024
 MAX_DESCRIPTOR_COUNT = 65_536
+# Longer than the 60 s of common proxies, so that the proxy closes an idle connection first.
+KEEP_ALIVE_TIMEOUT_S = 75
 SHUTDOWN_TIMEOUT_S = 5
 GC_ALLOCATION_THRESHOLD = 20_000
 
@@ -56,6 +58,7 @@ def serve_app(app_factory: str, host: str, port: int, worker_count: int = 1) -> 
         log_level="warning",
         server_header=False,
         timeout_graceful_shutdown=SHUTDOWN_TIMEOUT_S,
+        timeout_keep_alive=KEEP_ALIVE_TIMEOUT_S,
         ws_max_size=MAX_SOCKET_MESSAGE_BYTES,
         ws_per_message_deflate=False,
     )

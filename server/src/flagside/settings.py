@@ -3,7 +3,7 @@
 from typing import TypeVar
 from urllib.parse import urlsplit
 
-from pydantic import PositiveInt, SecretStr, ValidationError, field_validator
+from pydantic import NonNegativeInt, PositiveInt, SecretStr, ValidationError, field_validator
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
 from flagside.alerts.settings import AlertSettings
@@ -40,6 +40,8 @@ class Settings(AlertSettings, ConditionsSettings, PublishingSettings, DatabaseSe
     redis_key_prefix: str = "flagside:"
     # Per client address. Many phones share one carrier address.
     rate_limit_per_minute: PositiveInt = 6000
+    # A successful request that is faster is not logged. 0 logs every request.
+    log_min_duration_ms: NonNegativeInt = 500
 
     @field_validator("redis_url")
     @classmethod

@@ -117,6 +117,16 @@ async def test_request_log_has_the_route_template_and_no_parameter(client, caplo
     assert message.startswith("GET /beaches/{beachId} 404 ")
 
 
+@pytest.mark.parametrize(
+    ("settings_overrides", "is_logged"),
+    [({"log_min_duration_ms": 0}, True), ({"log_min_duration_ms": 60_000}, False)],
+)
+async def test_successful_request_is_logged_only_when_slow(client, caplog, is_logged):
+    with caplog.at_level(logging.INFO, "flagside"):
+        await client.get("/health")
+    assert ("GET /health 200" in caplog.text) == is_logged
+
+
 def test_logged_traceback_omits_exception_messages():
     with pytest.raises(ValueError, match="float") as error_info:
         float(f"{BONDI}")

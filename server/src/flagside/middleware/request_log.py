@@ -8,10 +8,14 @@ logger = logging.getLogger("flagside.requests")
 
 
 class RequestLogMiddleware:
-    """Logs the route's template, never the URL: a query or a beach id reveals a position."""
+    """Logs each request that fails or takes at least `min_duration_ms`.
 
-    def __init__(self, app: ASGIApp) -> None:
+    The line has the route's template, never the URL: a query or a beach id reveals a position.
+    """
+
+    def __init__(self, app: ASGIApp, min_duration_ms: int) -> None:
         self.app = app
+        self.min_duration_ms = min_duration_ms
 
     async def __call__(self, scope: Scope, receive: Receive, send: Send) -> None:
         if scope["type"] != "http":
@@ -29,5 +33,6 @@ class RequestLogMiddleware:
             await self.app(scope, receive, send_and_record_status)
         finally:
             duration_ms = (time.perf_counter() - start_time_s) * 1000
-            template = getattr(scope.get("route"), "path", "(no route)")
-            logger.info("%s %s %d %.1f ms", scope["method"], template, status_code, duration_ms)
+            if status_code >= HTTPStatus.BAD_REQUEST or duration_ms >= self.min_duration_ms:
+                template = getattr(scope.get("route"), "path", "(no route)")
+                logger.info("%s %s %d %.1f ms", scope["method"], template, status_code, duration_ms)
