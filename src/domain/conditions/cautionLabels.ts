@@ -1,0 +1,101 @@
+import { formatDate } from '../localTime';
+import { formatTime } from '../timeLabels';
+import {
+  LOW_TIDE_MARGIN_MS,
+  type Caution,
+  type CautionKind,
+  type CautionReport,
+} from './cautions';
+import { formatDayName, formatInterval, type Day } from './day';
+import { getUvBand } from './weather';
+import { formatList, formatMetres, joinParts } from './wording';
+
+interface CautionWording {
+  title: string;
+  /** The kind's name in the middle of a sentence. */
+  subject: string;
+  advice: string;
+  describePeak?(peak: number): string;
+}
+
+const WORDINGS: Record<CautionKind, CautionWording> = {
+  thunderstorm: {
+    title: 'Thunderstorms',
+    subject: 'thunderstorms',
+    advice: 'Leave the water and the beach if you hear thunder.',
+  },
+  largeWaves: {
+    title: 'Large waves',
+    subject: 'large waves',
+    advice: 'Expect strong rips, and stay off the rocks.',
+    describePeak: (heightM) => `Up to ${formatMetres(heightM)} offshore.`,
+  },
+  strongWind: {
+    title: 'Strong wind',
+    subject: 'strong wind',
+    advice: 'Expect rough water and stronger gusts.',
+    describePeak: (speedKmh) => `Up to ${speedKmh} km/h.`,
+  },
+  offshoreWind: {
+    title: 'Offshore wind',
+    subject: 'offshore wind',
+    advice: 'It can blow inflatables and boards out to sea.',
+    describePeak: (speedKmh) => `Up to ${speedKmh} km/h.`,
+  },
+  lowTide: {
+    title: 'Low tide',
+    subject: 'low tide',
+    advice: 'Rips often run faster in the hour before and after low tide.',
+  },
+  sun: {
+    title: 'Sun protection',
+    subject: 'UV',
+    advice: 'Use shade, a hat, a shirt and sunscreen.',
+    describePeak: (uvIndex) => `UV up to ${uvIndex}, ${getUvBand(uvIndex)}.`,
+  },
+};
+
+/** Gives "Take care today", "… tomorrow" or "… on Saturday". */
+export function formatCautionsHeading(day: Day): string {
+  const dayName = formatDayName(day);
+  return dayName === formatDate(day.date)
+    ? `Take care on ${formatDate(day.date, 'dddd')}`
+    : `Take care ${dayName.toLowerCase()}`;
+}
+
+/** Gives "Sun protection 8 am – 5 pm" or "Low tide at 6:01 pm". */
+export function formatCautionTitle(
+  { kind, intervals }: Caution,
+  day: Day,
+): string {
+  const times = intervals.map((interval) =>
+    kind === 'lowTide'
+      ? `at ${formatTime(day.zone, interval.startMs + LOW_TIDE_MARGIN_MS)}`
+      : formatInterval(interval, day),
+  );
+  return `${WORDINGS[kind].title} ${formatList(times)}`;
+}
+
+export function formatCautionAdvice({ kind, peak }: Caution): string {
+  const { describePeak, advice } = WORDINGS[kind];
+  return joinParts([peak !== null && describePeak?.(peak), advice], ' ');
+}
+
+export function describeUncheckedKinds(kinds: readonly CautionKind[]): string {
+  const subjects = kinds.map((kind) => WORDINGS[kind].subject);
+  return `Missing data left ${formatList(subjects)} unchecked.`;
+}
+
+/** Counts today's cautions. With none, it still gives no all-clear. */
+export function summarizeCautions({
+  cautions,
+  uncheckedKinds,
+}: CautionReport): string {
+  if (cautions.length > 0) {
+    const noun = cautions.length === 1 ? 'thing' : 'things';
+    return `${cautions.length} ${noun} to take care with today`;
+  }
+  return uncheckedKinds.length > 0
+    ? "Some of today's conditions could not be checked"
+    : 'See tide, wind and swell before you go in';
+}

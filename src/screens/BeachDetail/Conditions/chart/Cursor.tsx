@@ -1,0 +1,97 @@
+import type { IObservableValue } from 'mobx';
+import { observer } from 'mobx-react-lite';
+import { StyleSheet, View } from 'react-native';
+import { Text } from '../../../../components/Text';
+import { formatTime } from '../../../../domain/timeLabels';
+import { radius, spacing, useTheme } from '../../../../theme';
+import { Dot } from './Dot';
+import { clamp, type Frame } from './frame';
+
+/** The time under the finger, which every chart follows. */
+export type CursorTime = IObservableValue<number | null>;
+
+/** A chart's values at one time. */
+export interface Readout {
+  timeMs: number;
+  title: string;
+  detail: string;
+  /** Where the chart's line or bar is at `timeMs`. */
+  y: number | null;
+}
+
+interface Props {
+  frame: Frame;
+  cursorTime: CursorTime;
+  getReadout(timeMs: number): Readout | null;
+}
+
+/** Fills the plot. The readout stands above it, clear of the finger. */
+export const Cursor = observer(function Cursor({
+  frame,
+  cursorTime,
+  getReadout,
+}: Props) {
+  const { colors } = useTheme();
+  const timeMs = cursorTime.get();
+  if (timeMs === null) {
+    return null;
+  }
+  const readout = getReadout(timeMs);
+  const x = clamp(frame.getX(readout?.timeMs ?? timeMs), 0, frame.width);
+  const ink = { backgroundColor: colors.textPrimary };
+
+  return (
+    <View style={styles.cursor}>
+      <View style={[styles.line, ink, { left: x }]} />
+      {readout && readout.y !== null && (
+        <Dot
+          x={x}
+          y={readout.y}
+          size={13}
+          fill="textPrimary"
+          outline="surface"
+        />
+      )}
+      <View style={styles.track}>
+        <View style={{ flex: x }} />
+        <View testID="chart-readout" style={[styles.readout, ink]}>
+          <Text variant="captionStrong" color="surface">
+            {readout
+              ? `${formatTime(frame.day.zone, readout.timeMs, 'short')} · ${readout.title}`
+              : 'No data for this time'}
+          </Text>
+          {readout && readout.detail !== '' && (
+            <Text variant="label" color="surface">
+              {readout.detail}
+            </Text>
+          )}
+        </View>
+        <View style={{ flex: frame.width - x }} />
+      </View>
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  cursor: { position: 'absolute', inset: 0, pointerEvents: 'none' },
+  line: {
+    position: 'absolute',
+    top: -spacing.md,
+    bottom: 0,
+    width: 1.5,
+    marginLeft: -0.75,
+  },
+  track: {
+    position: 'absolute',
+    bottom: '100%',
+    left: -spacing.sm,
+    right: -spacing.sm,
+    flexDirection: 'row',
+  },
+  readout: {
+    flexShrink: 1,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.sm,
+    borderRadius: radius.control,
+  },
+});

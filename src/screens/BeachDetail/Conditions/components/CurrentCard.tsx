@@ -1,0 +1,131 @@
+import type { JSX } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { ForecastPoint } from '../../../../api/generated';
+import { Card } from '../../../../components/Card';
+import { Icon } from '../../../../components/Icon';
+import { Text } from '../../../../components/Text';
+import {
+  formatUpdateTime,
+  type ConditionsBlocks,
+} from '../../../../domain/conditions/blocks';
+import type { Day } from '../../../../domain/conditions/day';
+import { findPointAt } from '../../../../domain/conditions/series';
+import {
+  formatRainChance,
+  getSymbol,
+  getSymbolName,
+} from '../../../../domain/conditions/weather';
+import {
+  formatTemperature,
+  joinParts,
+} from '../../../../domain/conditions/wording';
+import { formatTime } from '../../../../domain/timeLabels';
+import { spacing } from '../../../../theme';
+import { MissingInformation } from '../../Overview/MissingInformation';
+import { getHourIcon } from '../weatherIcons';
+import { BlockFallback } from './BlockFallback';
+import { CurrentMetrics } from './CurrentMetrics';
+import { UpdateTime } from './UpdateTime';
+
+interface WeatherProps {
+  point: ForecastPoint | undefined;
+  /** "Now", or the hour that an old forecast was made for. */
+  timeLabel: string;
+}
+
+function CurrentWeather({ point, timeLabel }: WeatherProps): JSX.Element {
+  if (!point) {
+    return (
+      <MissingInformation
+        icon="clock-outline"
+        text="No forecast for this hour"
+      />
+    );
+  }
+  return (
+    <View accessible style={styles.weather}>
+      <Icon {...getHourIcon(point)} size={52} />
+      <Text maxFontSizeMultiplier={1.4} style={styles.temperature}>
+        {formatTemperature(point.airTempC)}
+      </Text>
+      <View style={styles.description}>
+        <Text variant="labelStrong" color="primary">
+          {timeLabel}
+        </Text>
+        <Text variant="heading">{getSymbolName(getSymbol(point))}</Text>
+        <Text variant="caption" color="textSecondary">
+          {joinParts([
+            point.feelsLikeC !== null &&
+              `Feels like ${formatTemperature(point.feelsLikeC)}`,
+            formatRainChance(point),
+          ])}
+        </Text>
+      </View>
+    </View>
+  );
+}
+
+interface Props {
+  blocks: ConditionsBlocks;
+  today: Day;
+  facingDeg: number | null;
+  onRetry(): void;
+}
+
+export function CurrentCard({
+  blocks: { forecast, swell },
+  today,
+  facingDeg,
+  onRetry,
+}: Props): JSX.Element {
+  const { zone, nowMs } = today;
+  const point = findPointAt(forecast.data?.items ?? [], nowMs);
+  const swellPoint = findPointAt(swell.data?.items ?? [], nowMs);
+  const timeLabel =
+    point && formatUpdateTime([forecast], today) !== null
+      ? `Forecast for ${formatTime(zone, Date.parse(point.time), 'short')}`
+      : 'Now';
+
+  return (
+    <Card testID="card-current">
+      <UpdateTime blocks={[forecast, swell]} day={today} />
+      {forecast.status === 'ok' ? (
+        <CurrentWeather point={point} timeLabel={timeLabel} />
+      ) : (
+        <>
+          <Text variant="heading" role="heading">
+            Current weather
+          </Text>
+          <BlockFallback
+            status={forecast.status}
+            subject="the current weather"
+            onRetry={onRetry}
+          />
+        </>
+      )}
+      {(point || swellPoint) && (
+        <CurrentMetrics
+          point={point}
+          swellPoint={swellPoint}
+          facingDeg={facingDeg}
+        />
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  weather: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.md,
+  },
+  temperature: {
+    fontSize: 46,
+    lineHeight: 56,
+    fontWeight: '700',
+    letterSpacing: -1.5,
+  },
+  description: { flexGrow: 1, flexBasis: 104 },
+});
