@@ -1,11 +1,10 @@
-import NativeDateTimePicker from '@react-native-community/datetimepicker';
-import type { DateTimePickerProps } from '../services/components/DateTimePickerProps';
+import InlinePicker, {
+  DateTimePickerAndroid,
+} from '@react-native-community/datetimepicker';
+import { Platform } from 'react-native';
+import { createAndroidPicker, createIosPicker } from './createDateTimePicker';
 
-export function DateTimePicker({ onConfirm, ...props }: DateTimePickerProps) {
-  return (
-    <NativeDateTimePicker
-      {...props}
-      onValueChange={(_event, value) => onConfirm(value)}
-    />
-  );
-}
+export const DateTimePicker =
+  Platform.OS === 'android'
+    ? createAndroidPicker(DateTimePickerAndroid)
+    : createIosPicker(InlinePicker);

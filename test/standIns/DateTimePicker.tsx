@@ -1,6 +1,7 @@
 import { View } from 'react-native';
+import type { DateTimePickerProps } from '../../src/services/components/DateTimePickerProps';
 
-/** Tests call `fireEvent(picker, 'confirm', date)`. */
-export function DateTimePicker() {
-  return <View testID="date-time-picker" />;
+/** Tests read its props, and call `fireEvent(picker, 'confirm', value)`. */
+export function DateTimePicker(props: DateTimePickerProps) {
+  return <View testID="date-time-picker" {...props} />;
 }

@@ -1,11 +1,60 @@
-import type { JSX } from 'react';
-import { Screen } from '../../components/Screen';
-import { ScreenTitle } from '../../components/ScreenTitle';
+import { useScrollToTop } from '@react-navigation/native';
+import { observer } from 'mobx-react-lite';
+import { useCallback, useRef } from 'react';
+import { FlatList, KeyboardAvoidingView, StyleSheet } from 'react-native';
+import { PullToRefresh } from '../../components/PullToRefresh';
+import { Screen, screenContentStyle } from '../../components/Screen';
+import type { ListedBeach } from '../../domain/beach';
+import { useAutoRefresh } from '../../hooks/useAutoRefresh';
+import { useBeachChanges } from '../../hooks/useBeachChanges';
+import { useStores } from '../../hooks/useStores';
+import { SearchEmptyState } from './components/SearchEmptyState';
+import { SearchFooter } from './components/SearchFooter';
+import { SearchHeader } from './components/SearchHeader';
+import { SearchResultRow } from './components/SearchResultRow';
+import { useBackFromPlace } from './useBackFromPlace';
 
-export function SearchScreen(): JSX.Element {
+export const SearchScreen = observer(function SearchScreen() {
+  const { search, core } = useStores();
+  const { criteria, response } = search;
+  const listRef = useRef<FlatList<ListedBeach>>(null);
+  const refresh = useCallback(() => search.load(criteria), [search, criteria]);
+  const beaches = core.connectivity.isOffline ? [] : search.beaches;
+
+  useScrollToTop(listRef);
+  useAutoRefresh(refresh);
+  useBeachChanges(
+    beaches.map((beach) => beach.id),
+    refresh,
+  );
+  useBackFromPlace();
+
   return (
     <Screen>
-      <ScreenTitle title="Search" />
+      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+        <FlatList
+          ref={listRef}
+          data={beaches}
+          renderItem={({ item }) => (
+            <SearchResultRow
+              beach={item}
+              origin={response && 'place' in response ? response.place : null}
+              date={criteria?.futurePatrol?.date ?? null}
+            />
+          )}
+          keyboardDismissMode="on-drag"
+          keyboardShouldPersistTaps="handled"
+          // On Android, clipping the header would take the text box's focus.
+          removeClippedSubviews={false}
+          contentContainerStyle={screenContentStyle}
+          refreshControl={<PullToRefresh refresh={refresh} />}
+          ListHeaderComponent={<SearchHeader onRetry={refresh} />}
+          ListEmptyComponent={<SearchEmptyState onRetry={refresh} />}
+          ListFooterComponent={beaches.length > 0 ? SearchFooter : null}
+        />
+      </KeyboardAvoidingView>
     </Screen>
   );
-}
+});
+
+const styles = StyleSheet.create({ fill: { flex: 1 } });

@@ -1,0 +1,33 @@
+import {
+  describeFuturePatrol,
+  type FuturePatrol,
+} from '../../domain/futurePatrol';
+import { ROSTER_UNPUBLISHED_TEXT } from '../../domain/patrolLabels';
+import type { SearchResponse } from '../../stores/SearchStore';
+
+function formatBeachCount(count: number): string {
+  return count === 1 ? '1 beach' : `${count} beaches`;
+}
+
+export function describeResultCount(
+  response: SearchResponse,
+  futurePatrol: FuturePatrol | null,
+): string {
+  const { totalCount, beaches } = response;
+  const shownPart =
+    beaches.length < totalCount ? `Showing ${beaches.length} of ` : '';
+  const count = shownPart + formatBeachCount(totalCount);
+  if (futurePatrol) {
+    return `${count} patrolled ${describeFuturePatrol(futurePatrol)}`;
+  }
+  return 'place' in response ? `${count}, nearest first` : count;
+}
+
+/** Counts the matches that were left out for want of a roster, not a patrol. */
+export function describeUnpublishedRosters({
+  unpublishedCount,
+}: SearchResponse): string | undefined {
+  return unpublishedCount > 0
+    ? `${ROSTER_UNPUBLISHED_TEXT} for ${formatBeachCount(unpublishedCount)} on this date.`
+    : undefined;
+}
