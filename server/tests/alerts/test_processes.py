@@ -44,6 +44,7 @@ async def stack(database_url, tmp_path_factory):
         "SMTP_HOST": "127.0.0.1",
         "SMTP_PORT": str(mail_server.sockets[0].getsockname()[1]),
         "SMTP_SECURITY": "none",
+        "LOG_MIN_DURATION_MS": "0",
     }
     ports = [find_free_port() for _ in range(API_COUNT)]
     log_path = tmp_path_factory.mktemp("logs") / "processes.log"
