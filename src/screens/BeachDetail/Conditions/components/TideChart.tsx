@@ -78,8 +78,11 @@ export function TideChart({ tide, ...timeline }: Props): JSX.Element {
         sentence={sentence}
         height={height}
         annotations={events.map(annotateEvent)}
-markers={events.map(({ time, heightM }) => ({x: frame.getX(Date.parse(time)), y: getY(heightM)}))}
-nowY={getReadout(day.nowMs)?.y}
+        markers={events.map(({ time, heightM }) => ({
+          x: frame.getX(Date.parse(time)),
+          y: getY(heightM),
+        }))}
+        nowY={getReadout(day.nowMs)?.y}
         getReadout={getReadout}
       >
         <Curve
@@ -87,13 +90,6 @@ nowY={getReadout(day.nowMs)?.y}
           shape={{ samples, stepMs, getY, bottomY: height }}
           fill="chart"
         />
-            cy={getY(heightM)}
-            r={4}
-            fill={colors.surface}
-            stroke={colors.primary}
-            strokeWidth={2}
-          />
-        ))}
       </Chart>
       <Text variant="label" color="textSecondary">
         {describeTideSource(tide.source)}
