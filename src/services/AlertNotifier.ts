@@ -124,10 +124,13 @@ export class AlertNotifier {
   private updateLog(update: (log: AlertLog) => Promise<void>): Promise<void> {
     return this.tasks.run(async () => {
       const log = await this.readLog();
+      const previousText = JSON.stringify(log);
       try {
         await update(log);
       } finally {
-        await this.writeLog(log);
+        if (JSON.stringify(log) !== previousText) {
+          await this.writeLog(log);
+        }
       }
     });
   }

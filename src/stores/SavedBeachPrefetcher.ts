@@ -4,7 +4,6 @@ import { TaskQueue } from '../services/TaskQueue';
 import type { Unsubscribe } from '../services/Unsubscribe';
 import type { BeachDetailStore } from './BeachDetailStore';
 import type { CoreStores } from './CoreStores';
-import type { SavedListStore } from './SavedListStore';
 import type { SavedStatusStore } from './SavedStatusStore';
 import type { StoreRegistry } from './StoreRegistry';
 
@@ -17,7 +16,6 @@ export class SavedBeachPrefetcher {
 
   constructor(
     private readonly core: CoreStores,
-    private readonly list: SavedListStore,
     private readonly statuses: SavedStatusStore,
     private readonly details: StoreRegistry<BeachDetailStore>,
     private readonly cacheBeach: (beachId: string) => Promise<unknown>,
@@ -38,7 +36,9 @@ export class SavedBeachPrefetcher {
   }
 
   private async prefetchAll(signal: AbortSignal): Promise<void> {
-    const details = this.list.beachIds.map((id) => this.details.getStore(id));
+    const details = this.statuses.rows
+      .filter(({ isUnlisted }) => !isUnlisted)
+      .map(({ savedBeach }) => this.details.getStore(savedBeach.beachId));
     await Promise.all(details.map(({ resource }) => resource.restore()));
     for (const { beachId, resource } of details) {
       if (signal.aborted || !this.core.connectivity.isDeviceConnected) {

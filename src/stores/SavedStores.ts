@@ -35,7 +35,6 @@ export class SavedStores {
     this.liveUpdates = new LiveUpdateStore(core, list, this.alerts);
     this.prefetcher = new SavedBeachPrefetcher(
       core,
-      list,
       this.statuses,
       details,
       cacheBeach,

@@ -1,0 +1,232 @@
+import { CLOSURE, failWrites } from '../../test/alertContext';
+import { buildBeach, buildReport } from '../../test/builders';
+import { SLOW_REPLY_MS } from '../../test/fakeServer/FakeServer';
+import {
+  restartStores,
+  runTimers,
+  startAsFollower,
+  startStores,
+} from '../../test/startStores';
+import { MAX_RETRY_DELAY_MS } from '../services/RetryTimer';
+import { checkAlertsInBackground } from './checkAlertsInBackground';
+
+const CLOSURE_TITLE = 'Bondi Beach is closed';
+
+async function publish({ alertServer }, report) {
+  alertServer.publish(report);
+  await runTimers();
+}
+
+async function sendHeartbeat({ alertServer }) {
+  alertServer.openSockets[0].emit({ type: 'heartbeat' });
+  await runTimers();
+}
+
+const listShownTitles = ({ device }) =>
+  device.push.shownNotifications.map(({ title }) => title);
+const listVisibleTitles = ({ device }) =>
+  device.push.visibleNotifications.map(({ title }) => title);
+
+afterEach(() => {
+  jest.clearAllTimers();
+  jest.restoreAllMocks();
+});
+
+test('regression case 12: two registrations and three publications notify once', async () => {
+  const stores = await restartStores(await startAsFollower());
+
+  await publish(stores, CLOSURE);
+  await publish(stores, CLOSURE);
+  await publish(stores, { ...CLOSURE, expiresAt: '2027-01-16T18:00:00+11:00' });
+  await sendHeartbeat(stores);
+  await restartStores(stores);
+
+  expect(listShownTitles(stores)).toEqual([CLOSURE_TITLE]);
+});
+
+test('regression case 12: a minor report notifies only once it is raised to major', async () => {
+  const stores = await startAsFollower();
+  await publish(stores, buildReport());
+  expect(listShownTitles(stores)).toEqual([]);
+
+  await publish(stores, buildReport({ severity: 'major' }));
+
+  expect(listShownTitles(stores)).toEqual([
+    'Major hazard: rip current at Bondi Beach',
+  ]);
+});
+
+test('regression case 12: a report that has already expired does not notify', async () => {
+  const stores = await startAsFollower();
+
+  await publish(stores, { ...CLOSURE, expiresAt: '2027-01-16T09:59:00+11:00' });
+
+  expect(listShownTitles(stores)).toEqual([]);
+});
+
+test('an escalation to a closure notifies again, in place of the first notification', async () => {
+  const stores = await startAsFollower();
+
+  await publish(stores, buildReport({ severity: 'major', type: 'algae' }));
+  await publish(stores, CLOSURE);
+  await sendHeartbeat(stores);
+
+  expect(listShownTitles(stores)).toEqual([
+    'Major hazard at Bondi Beach',
+    CLOSURE_TITLE,
+  ]);
+  expect(listVisibleTitles(stores)).toEqual([CLOSURE_TITLE]);
+});
+
+test('lifting a report withdraws its notification', async () => {
+  const stores = await startAsFollower();
+  await publish(stores, CLOSURE);
+
+  stores.alertServer.lift(CLOSURE);
+  await runTimers();
+
+  expect(listVisibleTitles(stores)).toEqual([]);
+});
+
+test('a heartbeat withdraws the notification of an expired report', async () => {
+  const stores = await startAsFollower();
+  await publish(stores, { ...CLOSURE, expiresAt: '2027-01-16T10:00:30+11:00' });
+  expect(listVisibleTitles(stores)).toEqual([CLOSURE_TITLE]);
+
+  await runTimers(30_000);
+  await sendHeartbeat(stores);
+
+  expect(listVisibleTitles(stores)).toEqual([]);
+});
+
+test('a device that was offline gets the alerts that are still active', async () => {
+  const stores = await startAsFollower();
+  const liftedReport = buildReport({ id: 'r2', severity: 'major' });
+  stores.device.network.setConnected(false);
+  await publish(stores, CLOSURE);
+  await publish(stores, liftedReport);
+  stores.alertServer.lift(liftedReport);
+
+  stores.device.network.setConnected(true);
+  await runTimers();
+
+  expect(listShownTitles(stores)).toEqual([CLOSURE_TITLE]);
+});
+
+test('an alert arrives once although the response to the follow was lost', async () => {
+  const stores = await startStores();
+  stores.alertServer.dropsFollowResponses = true;
+  await stores.saved.list.setFollowed(buildBeach(), true);
+  await runTimers();
+
+  await publish(stores, CLOSURE);
+  stores.alertServer.dropsFollowResponses = false;
+  await runTimers(MAX_RETRY_DELAY_MS);
+
+  expect(listShownTitles(stores)).toEqual([CLOSURE_TITLE]);
+});
+
+test('a beach whose unfollow is still queued does not alert', async () => {
+  const stores = await startAsFollower();
+  await stores.saved.list.setFollowed(stores.server.beaches[1], true);
+  await runTimers();
+  stores.server.setMode('failing', /^\/follows/);
+  await stores.saved.list.remove('bondi');
+
+  await publish(stores, CLOSURE);
+  await sendHeartbeat(stores);
+
+  expect(listShownTitles(stores)).toEqual([]);
+});
+
+test('unfollowing withdraws an alert, and following again does not repeat it', async () => {
+  const stores = await startAsFollower();
+  await publish(stores, CLOSURE);
+
+  for (const followed of [false, true]) {
+    await stores.saved.list.setFollowed(buildBeach(), followed);
+    await runTimers();
+  }
+
+  expect(listShownTitles(stores)).toEqual([CLOSURE_TITLE]);
+  expect(listVisibleTitles(stores)).toEqual([]);
+});
+
+test('a slow response does not withdraw an alert that was published after it', async () => {
+  const stores = await startAsFollower();
+  stores.server.setMode('slow', /^\/alerts/);
+  await sendHeartbeat(stores);
+
+  await publish(stores, CLOSURE);
+  await runTimers(SLOW_REPLY_MS);
+
+  expect(listVisibleTitles(stores)).toEqual([CLOSURE_TITLE]);
+});
+
+test('an alert that was blocked shows once notifications are allowed again', async () => {
+  const stores = await startAsFollower();
+  stores.device.push.setPermission('denied');
+  await publish(stores, CLOSURE);
+  expect(listShownTitles(stores)).toEqual([]);
+
+  stores.device.push.setPermission('granted');
+  stores.device.lifecycle.leaveAndReturn();
+  await runTimers();
+
+  expect(listShownTitles(stores)).toEqual([CLOSURE_TITLE]);
+});
+
+test('an alert does not repeat while the storage is full', async () => {
+  const stores = await startAsFollower();
+  failWrites(stores, /^alerts\//);
+
+  await publish(stores, CLOSURE);
+  await sendHeartbeat(stores);
+
+  expect(listShownTitles(stores)).toEqual([CLOSURE_TITLE]);
+});
+
+test('the app does not repeat an alert that the headless task showed', async () => {
+  const stores = await startAsFollower();
+  stores.stop();
+  await publish(stores, CLOSURE);
+
+  await checkAlertsInBackground(stores.services);
+  expect(listShownTitles(stores)).toEqual([CLOSURE_TITLE]);
+  await startStores(stores);
+
+  expect(listShownTitles(stores)).toEqual([CLOSURE_TITLE]);
+});
+
+test('a background fetch that overlaps the return to the app notifies once', async () => {
+  const stores = await startAsFollower();
+  stores.device.lifecycle.emit(false);
+  await publish(stores, CLOSURE);
+  stores.server.setMode('slow', /^\/alerts/);
+
+  void checkAlertsInBackground(stores.services);
+  stores.device.lifecycle.emit(true);
+  await runTimers(5 * SLOW_REPLY_MS);
+
+  expect(listShownTitles(stores)).toEqual([CLOSURE_TITLE]);
+});
+
+test('the background fetch alerts for a beach that was merged since the last launch', async () => {
+  const stores = await startAsFollower();
+  stores.stop();
+  stores.alertServer.merge('bondi', 'tamarama');
+  await publish(stores, { ...CLOSURE, beachId: 'tamarama' });
+
+  await checkAlertsInBackground(stores.services);
+
+  expect(listShownTitles(stores)).toEqual(['Tamarama Beach is closed']);
+});
+
+test('a device that follows nothing never sends its push ID', async () => {
+  const { services, server, alertServer } = await startStores();
+
+  await checkAlertsInBackground(services);
+
+  expect(server.listRequestUrls(/^\/alerts/)).toEqual([]);
+  expect(alertServer.openSockets[0].pushId).toBeNull();
+});
