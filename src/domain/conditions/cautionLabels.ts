@@ -1,14 +1,8 @@
 import { formatDate } from '../localTime';
-import { formatTime } from '../timeLabels';
-import {
-  LOW_TIDE_MARGIN_MS,
-  type Caution,
-  type CautionKind,
-  type CautionReport,
-} from './cautions';
+import { type Caution, type CautionKind, type CautionReport } from './cautions';
 import { formatDayName, formatInterval, type Day } from './day';
 import { getUvBand } from './weather';
-import { formatList, formatMetres, joinParts } from './wording';
+import { capitalize, formatList, formatMetres, joinParts } from './wording';
 
 interface CautionWording {
   title: string;
@@ -43,14 +37,14 @@ const WORDINGS: Record<CautionKind, CautionWording> = {
     describePeak: (speedKmh) => `Up to ${speedKmh} km/h.`,
   },
   lowTide: {
-    title: 'Low tide',
+    title: 'Around low tide',
     subject: 'low tide',
-    advice: 'Rips often run faster in the hour before and after low tide.',
+    advice: 'Rips often run faster near low tide.',
   },
   sun: {
     title: 'Sun protection',
     subject: 'UV',
-    advice: 'Use shade, a hat, a shirt and sunscreen.',
+    advice: 'Cover up and use shade.',
     describePeak: (uvIndex) => `UV up to ${uvIndex}, ${getUvBand(uvIndex)}.`,
   },
 };
@@ -63,22 +57,24 @@ export function formatCautionsHeading(day: Day): string {
     : `Take care ${dayName.toLowerCase()}`;
 }
 
-/** Gives "Sun protection 8 am – 5 pm" or "Low tide at 6:01 pm". */
-export function formatCautionTitle(
-  { kind, intervals }: Caution,
-  day: Day,
-): string {
-  const times = intervals.map((interval) =>
-    kind === 'lowTide'
-      ? `at ${formatTime(day.zone, interval.startMs + LOW_TIDE_MARGIN_MS)}`
-      : formatInterval(interval, day),
-  );
-  return `${WORDINGS[kind].title} ${formatList(times)}`;
+export interface CautionLabels {
+  title: string;
+  /** Such as "8 am – 5 pm" or "All day". */
+  hours: string;
+  advice: string;
 }
 
-export function formatCautionAdvice({ kind, peak }: Caution): string {
-  const { describePeak, advice } = WORDINGS[kind];
-  return joinParts([peak !== null && describePeak?.(peak), advice], ' ');
+export function getCautionLabels(
+  { kind, intervals, peak }: Caution,
+  day: Day,
+): CautionLabels {
+  const { title, advice, describePeak } = WORDINGS[kind];
+  const hours = intervals.map((interval) => formatInterval(interval, day));
+  return {
+    title,
+    hours: capitalize(formatList(hours)),
+    advice: joinParts([peak !== null && describePeak?.(peak), advice], ' '),
+  };
 }
 
 export function describeUncheckedKinds(kinds: readonly CautionKind[]): string {

@@ -25,7 +25,7 @@ const MIN_STRONG_WIND_MS = 13.4;
 const MIN_OFFSHORE_WIND_KMH = 20;
 const MIN_LARGE_WAVE_HEIGHT_M = 2.1;
 const MIN_RIP_WAVE_HEIGHT_M = 0.6;
-export const LOW_TIDE_MARGIN_MS = HOUR_MS;
+const LOW_TIDE_MARGIN_MS = HOUR_MS;
 
 export type CautionKind =
   | 'thunderstorm'

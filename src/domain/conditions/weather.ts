@@ -144,7 +144,7 @@ function describeRain(points: readonly ForecastPoint[], day: Day): string {
   }
   const { value, timeMs } = getPeak(chances);
   const time = formatTime(day.zone, Math.max(timeMs, day.startMs), 'short');
-  return `, with rain most likely around ${time} (${value}%)`;
+  return `, with the chance of rain peaking at ${value}% around ${time}`;
 }
 
 /** Returns null when `day` has no points. */

@@ -14,7 +14,7 @@ export function formatList(items: readonly string[]): string {
 
 /** Keeps each number on one line with its unit, as in "5 pm" or "1.2 m". */
 export function bindUnits(text: string): string {
-  return text.replace(/(\d) (?=(?:am|pm|h|min|m|km)\b)/g, '$1\u00A0');
+  return text.replace(/(\d) (?=(?:am|pm|h|min|m|km|seconds)\b)/g, '$1\u00A0');
 }
 
 export function capitalize(text: string): string {

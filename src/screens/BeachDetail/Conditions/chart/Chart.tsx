@@ -15,7 +15,12 @@ import {
   placeAnnotations,
   type Annotation,
 } from './annotations';
-import { Cursor, type CursorTime, type Readout } from './Cursor';
+import {
+  Cursor,
+  HiddenUnderCursor,
+  type CursorTime,
+  type Readout,
+} from './Cursor';
 import { Dot } from './Dot';
 import type { Frame } from './frame';
 import type { Vertex } from './paths';
@@ -124,10 +129,12 @@ export function Chart({
 
   return (
     <View>
-      <Text>{bindUnits(sentence)}</Text>
+      <HiddenUnderCursor cursorTime={cursorTime}>
+        <Text>{bindUnits(sentence)}</Text>
+      </HiddenUnderCursor>
       <View
         style={{
-          paddingTop: lineHeight + spacing.sm,
+          paddingTop: isToday(day) ? lineHeight + spacing.sm : spacing.lg,
           paddingBottom: lineHeight + AXIS_GAP,
         }}
       >

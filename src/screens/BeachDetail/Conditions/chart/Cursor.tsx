@@ -1,5 +1,6 @@
 import type { IObservableValue } from 'mobx';
 import { observer } from 'mobx-react-lite';
+import type { PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from '../../../../components/Text';
 import { formatTime } from '../../../../domain/timeLabels';
@@ -72,8 +73,19 @@ export const Cursor = observer(function Cursor({
   );
 });
 
+/** Makes room for the readout, without a change of layout. */
+export const HiddenUnderCursor = observer(function HiddenUnderCursor({
+  cursorTime,
+  children,
+}: PropsWithChildren<Pick<Props, 'cursorTime'>>) {
+  return (
+    <View style={cursorTime.get() !== null && styles.hidden}>{children}</View>
+  );
+});
+
 const styles = StyleSheet.create({
-  cursor: { position: 'absolute', inset: 0, pointerEvents: 'none' },
+  cursor: { ...StyleSheet.absoluteFill, pointerEvents: 'none' },
+  hidden: { opacity: 0 },
   line: {
     position: 'absolute',
     top: -spacing.md,

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Text } from '../../../../components/Text';
 import { spacing, useTheme, type ColorRole } from '../../../../theme';
 
-export const FAINT_OPACITY = 0.32;
+export const FAINT_OPACITY = 0.38;
 
 interface Entry {
   title: string;

@@ -10,6 +10,7 @@ import { clamp, type Frame } from './frame';
 /** An upper estimate for the digits and lower case of a semibold system font. */
 const CHARACTER_WIDTH_EM = 0.6;
 const MIN_EDGE_DISTANCE = 3;
+const LINE_CLEARANCE = 3;
 export const ICON_SIZE = 20;
 
 export interface ChartIcon {
@@ -91,7 +92,10 @@ export function buildInterruptedLinePath(
   boxes: readonly Box[],
 ): string {
   const skips = boxes
-    .filter(({ left, width }) => left <= x && x <= left + width)
+    .filter(
+      ({ left, width }) =>
+        left - LINE_CLEARANCE <= x && x <= left + width + LINE_CLEARANCE,
+    )
     .sort((first, second) => first.top - second.top)
     .map((box) => `V${box.top} M${x} ${box.top + box.height}`);
   return [`M${x} 0`, ...skips, `V${height}`].join(' ');

@@ -69,13 +69,16 @@ export function createFrame(
 
 export type Scale = (value: number) => number;
 
-/** Maps the lowest value to `bottomY` and the highest to `topY`. */
+/** Spreads `values` from `bottomY` to `topY`, centred if under `minRange`. */
 export function createScale(
   values: readonly number[],
   bottomY: number,
   topY: number,
+  minRange = 1,
 ): Scale {
-  const minValue = Math.min(...values);
-  const range = Math.max(...values) - minValue || 1;
-  return (value) => bottomY + ((value - minValue) / range) * (topY - bottomY);
+  const [minValue, maxValue] = [Math.min(...values), Math.max(...values)];
+  const range = Math.max(maxValue - minValue, minRange);
+  const bottomValue = (minValue + maxValue - range) / 2;
+  return (value) =>
+    bottomY + ((value - bottomValue) / range) * (topY - bottomY);
 }

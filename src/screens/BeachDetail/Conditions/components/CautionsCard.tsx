@@ -9,9 +9,9 @@ import { Touchable } from '../../../../components/Touchable';
 import type { ConditionsBlocks } from '../../../../domain/conditions/blocks';
 import {
   describeUncheckedKinds,
-  formatCautionAdvice,
   formatCautionsHeading,
-  formatCautionTitle,
+  getCautionLabels,
+  type CautionLabels,
 } from '../../../../domain/conditions/cautionLabels';
 import {
   checkCautions,
@@ -20,7 +20,7 @@ import {
 } from '../../../../domain/conditions/cautions';
 import type { Day } from '../../../../domain/conditions/day';
 import { bindUnits } from '../../../../domain/conditions/wording';
-import { MIN_TOUCH_SIZE, radius, spacing, useTheme } from '../../../../theme';
+import { radius, spacing, useTheme } from '../../../../theme';
 import { UpdateTime } from './UpdateTime';
 
 interface Topic {
@@ -37,30 +37,37 @@ const TOPICS: Record<CautionKind, Topic> = {
   sun: { icon: 'weather-sunny-alert', articleId: 'sun-and-children' },
 };
 
-interface RowProps extends Topic {
-  title: string;
-  advice: string;
-}
-
-function CautionRow({ icon, articleId, title, advice }: RowProps): JSX.Element {
+function CautionRow({
+  icon,
+  articleId,
+  title,
+  hours,
+  advice,
+}: Topic & CautionLabels): JSX.Element {
   const navigation = useNavigation();
+  const { colors } = useTheme();
   return (
     <Touchable
-      label={`${title}. ${advice}`}
+      label={`${title}. ${hours}. ${advice}`}
       accessibilityHint="Opens the safety guide"
       onPress={() => navigation.navigate('Article', { articleId })}
-      style={styles.row}
+      style={[styles.caution, { borderColor: colors.border }]}
     >
-      <IconDisc icon={icon} size={40} color="notice" fill="noticeFill" />
-      <View style={styles.text}>
-        <Text variant="bodyStrong">{bindUnits(title)}</Text>
-        <Text variant="caption" color="textSecondary">
-          {bindUnits(advice)}
-        </Text>
-      </View>
-      <View style={styles.chevron}>
+      <View style={styles.row}>
+        <View style={styles.heading}>
+          <IconDisc icon={icon} size={40} color="notice" fill="noticeFill" />
+          <View style={styles.titles}>
+            <Text variant="bodyStrong">{title}</Text>
+            <Text variant="captionStrong" color="notice">
+              {bindUnits(hours)}
+            </Text>
+          </View>
+        </View>
         <Icon name="chevron-right" color="textSecondary" />
       </View>
+      <Text variant="caption" color="textSecondary">
+        {bindUnits(advice)}
+      </Text>
     </Touchable>
   );
 }
@@ -83,15 +90,15 @@ export function CautionsCard({ blocks, day, exposure }: Props): JSX.Element {
         <CautionRow
           key={caution.kind}
           {...TOPICS[caution.kind]}
-          title={formatCautionTitle(caution, day)}
-          advice={formatCautionAdvice(caution)}
+          {...getCautionLabels(caution, day)}
         />
       ))}
       {cautions.length === 0 && (
         <CautionRow
           icon="swim"
           articleId="lifeguard-tips"
-          title="Check the water when you arrive"
+          title="Check the water first"
+          hours="Every time you swim"
           advice="A forecast cannot show rips or other hazards. Swim only between the red and yellow flags."
         />
       )}
@@ -114,14 +121,22 @@ export function CautionsCard({ blocks, day, exposure }: Props): JSX.Element {
 }
 
 const styles = StyleSheet.create({
-  row: {
-    minHeight: MIN_TOUCH_SIZE,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
+  caution: {
+    gap: spacing.sm - 2,
+    paddingBottom: spacing.md,
+    borderBottomWidth: 1,
   },
+  row: { flexDirection: 'row', alignItems: 'center' },
+  // Large text moves the titles under the icon.
+  heading: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.md,
+  },
+  titles: { flexShrink: 1 },
   text: { flex: 1 },
-  chevron: { marginHorizontal: -spacing.sm + 2 },
   unchecked: {
     flexDirection: 'row',
     gap: spacing.sm,

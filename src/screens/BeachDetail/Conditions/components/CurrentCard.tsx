@@ -22,6 +22,7 @@ import {
 import { formatTime } from '../../../../domain/timeLabels';
 import { spacing } from '../../../../theme';
 import { MissingInformation } from '../../Overview/MissingInformation';
+import { useIsNarrow } from '../useIsNarrow';
 import { getHourIcon } from '../weatherIcons';
 import { BlockFallback } from './BlockFallback';
 import { CurrentMetrics } from './CurrentMetrics';
@@ -34,6 +35,7 @@ interface WeatherProps {
 }
 
 function CurrentWeather({ point, timeLabel }: WeatherProps): JSX.Element {
+  const isNarrow = useIsNarrow();
   if (!point) {
     return (
       <MissingInformation
@@ -42,25 +44,31 @@ function CurrentWeather({ point, timeLabel }: WeatherProps): JSX.Element {
       />
     );
   }
+  const details = (
+    <Text variant="caption" color="textSecondary">
+      {joinParts([
+        point.feelsLikeC !== null &&
+          `Feels like ${formatTemperature(point.feelsLikeC)}`,
+        formatRainChance(point),
+      ])}
+    </Text>
+  );
   return (
-    <View accessible style={styles.weather}>
-      <Icon {...getHourIcon(point)} size={52} />
-      <Text maxFontSizeMultiplier={1.4} style={styles.temperature}>
-        {formatTemperature(point.airTempC)}
-      </Text>
-      <View style={styles.description}>
-        <Text variant="labelStrong" color="primary">
-          {timeLabel}
+    <View accessible>
+      <View style={styles.weather}>
+        <Icon {...getHourIcon(point)} size={isNarrow ? 40 : 52} />
+        <Text maxFontSizeMultiplier={1.4} style={styles.temperature}>
+          {formatTemperature(point.airTempC)}
         </Text>
-        <Text variant="heading">{getSymbolName(getSymbol(point))}</Text>
-        <Text variant="caption" color="textSecondary">
-          {joinParts([
-            point.feelsLikeC !== null &&
-              `Feels like ${formatTemperature(point.feelsLikeC)}`,
-            formatRainChance(point),
-          ])}
-        </Text>
+        <View style={styles.description}>
+          <Text variant="labelStrong" color="primary">
+            {timeLabel}
+          </Text>
+          <Text variant="heading">{getSymbolName(getSymbol(point))}</Text>
+          {!isNarrow && details}
+        </View>
       </View>
+      {isNarrow && details}
     </View>
   );
 }
@@ -119,7 +127,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    columnGap: spacing.md,
+    columnGap: spacing.sm + 2,
   },
   temperature: {
     fontSize: 46,
@@ -127,5 +135,5 @@ const styles = StyleSheet.create({
     fontWeight: '700',
     letterSpacing: -1.5,
   },
-  description: { flexGrow: 1, flexBasis: 104 },
+  description: { flexShrink: 1 },
 });

@@ -1,5 +1,5 @@
 import type { JSX } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { ForecastPoint, SwellPoint } from '../../../../api/generated';
 import { Text } from '../../../../components/Text';
 import {
@@ -21,9 +21,7 @@ import {
 import { spacing, useTheme } from '../../../../theme';
 import { RotatedIcon } from '../chart/AnnotationLayer';
 import { createArrow, type ChartIcon } from '../chart/annotations';
-
-/** The window width, at the default text size, that fits one row of four. */
-const MIN_SINGLE_ROW_WIDTH = 385;
+import { useIsNarrow } from '../useIsNarrow';
 
 interface Props {
   point: ForecastPoint | undefined;
@@ -77,8 +75,7 @@ function listMetrics({ point, swellPoint, facingDeg }: Props): Metric[] {
 
 export function CurrentMetrics(props: Props): JSX.Element {
   const { colors } = useTheme();
-  const { width, fontScale } = useWindowDimensions();
-  const isNarrow = width / fontScale < MIN_SINGLE_ROW_WIDTH;
+  const isNarrow = useIsNarrow();
 
   return (
     <View style={[styles.metrics, { borderColor: colors.border }]}>

@@ -56,8 +56,7 @@ export function SunTimes({ zone, daylight }: Props): JSX.Element {
         />
       </View>
       <Text variant="label" color="textSecondary">
-        {formatDuration(endMs - startMs)} of daylight. The charts shade the
-        night.
+        {formatDuration(endMs - startMs)} of daylight.
       </Text>
     </>
   );

@@ -20,7 +20,9 @@ import { createScale } from '../chart/frame';
 import { MissingDay } from './BlockCard';
 
 const CURVE_HEIGHT = 84;
-const LABEL_GAP = 7;
+const LABEL_GAP = 8;
+/** Keeps a small tide from filling the chart. */
+const MIN_SCALE_RANGE_M = 0.9;
 
 interface Props extends Timeline {
   tide: TideBlock;
@@ -49,6 +51,7 @@ export function TideChart({ tide, ...timeline }: Props): JSX.Element {
     weekSamples.map(({ value }) => value),
     height - margin,
     margin,
+    MIN_SCALE_RANGE_M,
   );
 
   const getReadout = (timeMs: number): Readout | null => {

@@ -31,6 +31,7 @@ import {
   getForeignAbbreviation,
 } from '../../../../domain/timeLabels';
 import { radius, spacing, useTheme } from '../../../../theme';
+import { useIsNarrow } from '../useIsNarrow';
 
 function describeEvent({ time, kind, heightM }: TideEvent, zone: Zone): string {
   return `${capitalize(kind)} ${formatTime(zone, Date.parse(time))}, ${formatTideHeight(heightM)}`;
@@ -74,6 +75,7 @@ interface RowProps {
 
 function DayRow({ tide, day, isSelected }: RowProps): JSX.Element {
   const { colors } = useTheme();
+  const isNarrow = useIsNarrow();
   const events = listTideEvents(tide, day);
   const isComplete = coversDay(tide, day);
   // The last event of a response can fall on a day that it does not cover.
@@ -98,7 +100,7 @@ function DayRow({ tide, day, isSelected }: RowProps): JSX.Element {
         isSelected && { backgroundColor: colors.primaryTint },
       ]}
     >
-      <View style={styles.date}>
+      <View style={isNarrow ? styles.dateAbove : styles.dateBeside}>
         <Text variant="captionStrong">
           {formatWeekday(day.date, getTodayDate(day))}
         </Text>
@@ -167,8 +169,13 @@ const styles = StyleSheet.create({
     padding: spacing.sm,
     borderRadius: radius.control,
   },
-  date: { minWidth: 52 },
-  // A narrow screen moves the events under the date.
+  dateBeside: { minWidth: 52 },
+  dateAbove: {
+    width: '100%',
+    flexDirection: 'row',
+    alignItems: 'baseline',
+    gap: spacing.sm,
+  },
   events: {
     flexGrow: 1,
     flexShrink: 1,
@@ -177,6 +184,6 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     rowGap: spacing.sm,
   },
-  cell: { minWidth: '24.9%', paddingRight: spacing.xs },
+  cell: { minWidth: '24.9%', paddingRight: spacing.sm - 2 },
   kind: { flexDirection: 'row', alignItems: 'center' },
 });

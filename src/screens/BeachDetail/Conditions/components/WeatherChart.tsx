@@ -61,13 +61,13 @@ export function WeatherChart({ points, ...timeline }: Props): JSX.Element {
 
   const dayPoints = listPointsDuring(points, extendToNextPoint(frame.day));
   const temperatures = listSamples(dayPoints, ({ airTempC }) => airTempC);
-  const valuesC = temperatures.map(({ value }) => value);
   const curveTop = getTickRowBottom(frame) + SECTION_GAP;
   const height = curveTop + CURVE_HEIGHT + SECTION_GAP + RAIN_HEIGHT;
   const getY = createScale(
-    [...valuesC, Math.max(...valuesC) - MIN_SCALE_RANGE_C],
+    temperatures.map(({ value }) => value),
     curveTop + CURVE_HEIGHT,
     curveTop,
+    MIN_SCALE_RANGE_C,
   );
   const currentTempC = interpolateValue(temperatures, frame.day.nowMs);
 
