@@ -30,7 +30,11 @@ export default defineConfig({
     timezoneId: 'Australia/Sydney',
     viewport: REGULAR_VIEWPORT,
   },
-  projects: [{ name: 'e2e', testDir: 'test/e2e' }, ...screenshotProjects],
+  projects: [
+    { name: 'e2e', testDir: 'test/e2e' },
+    { name: 'benchmarks', testDir: 'test/benchmarks' },
+    ...screenshotProjects,
+  ],
   webServer: process.env.PREVIEW_URL
     ? undefined
     : {
