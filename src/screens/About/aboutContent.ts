@@ -15,8 +15,8 @@ export interface Credit {
 export const LIMITS: Fact[] = [
   {
     icon: 'flag-variant-outline',
-    title: 'The beach has the last word',
-    text: 'Patrols can be cancelled and beaches closed at short notice. Follow the flags, signs and lifeguards. No report does not mean no hazard.',
+    title: 'Check when you arrive',
+    text: 'Patrols can be cancelled and beaches closed at short notice. Follow the flags, signs and lifeguards. A beach with no reports can still have hazards.',
   },
   {
     icon: 'weather-partly-cloudy',

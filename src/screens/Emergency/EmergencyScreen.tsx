@@ -21,7 +21,7 @@ export function EmergencyScreen(): JSX.Element {
       <Notice
         icon="signal-off"
         title="No phone coverage?"
-        text="Try 000 anyway: it uses any network in range. If it fails, so will 112 and texts. Send someone for help, or use a distress beacon."
+        text="Try 000 anyway: it uses any network in range. With no network at all, 112 fails too: send someone for help, or use a distress beacon. You cannot text 000."
       />
       <LinkCard
         icon={<IconDisc icon="heart-pulse" color="danger" fill="dangerFill" />}

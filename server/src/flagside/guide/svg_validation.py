@@ -56,6 +56,8 @@ def validate_svg(svg: str) -> None:
         raise ValueError(f"invalid XML: {error}") from error
     if root.tag != f"{SVG_NAMESPACE}svg" or "viewBox" not in root.attrib:
         raise ValueError("the root must be <svg> with xmlns and viewBox")
+    if not svg.rstrip().endswith("</svg>"):
+        raise ValueError("the file must end with </svg>, or the app treats it as truncated")
     _validate_element(root, depth=1)
 
 

@@ -31,5 +31,5 @@ export function ArticleLink({ url, children }: Props): JSX.Element {
 }
 
 const styles = StyleSheet.create({
-  link: { fontWeight: '600', textDecorationLine: 'underline' },
+  link: { textDecorationLine: 'underline' },
 });

@@ -11,8 +11,8 @@ const STEPS = [
     text: 'Not even for your own child. Keep them in sight and shout to them to float.',
   },
   {
-    title: 'Alert lifeguards or surfers, and call 000',
-    text: 'If there is no lifeguard, ask for Police.',
+    title: 'Get help',
+    text: 'Alert lifeguards or surfers, and call 000. If there is no lifeguard, ask for Police.',
   },
   {
     title: 'Throw something that floats',
