@@ -1,4 +1,5 @@
 import { defineConfig } from 'vite';
+import { createBasemapPlugin } from './basemapPlugin.mts';
 
 // `.web.*` selects the libraries' own browser files; the app has none.
 const extensions = [
@@ -16,6 +17,7 @@ const moduleTypes = { '.js': 'jsx' } as const;
 
 export default defineConfig(({ mode }) => ({
   root: `${import.meta.dirname}/preview`,
+  plugins: [createBasemapPlugin()],
   server: { host: '127.0.0.1' },
   preview: { host: '127.0.0.1' },
   // Stopping an Animated animation reads `global`.

@@ -1,3 +1,4 @@
+import Mapbox from '@rnmapbox/maps';
 import type { NativeComponents } from '../services/NativeComponents';
 import type { BuildSettings } from './buildSettings';
 import { DateTimePicker } from './DateTimePicker';
@@ -16,6 +17,8 @@ export function createNativeComponents({
     ScrubArea,
     DateTimePicker,
     BeachMap:
-      mapboxAccessToken === null ? null : createBeachMap(mapboxAccessToken),
+      mapboxAccessToken === null
+        ? null
+        : createBeachMap(Mapbox, mapboxAccessToken),
   };
 }

@@ -1,11 +1,9 @@
 import type { JSX } from 'react';
-import { Screen } from '../../components/Screen';
-import { ScreenTitle } from '../../components/ScreenTitle';
+import { useNativeComponents } from '../../hooks/useNativeComponents';
+import { InteractiveMap } from './components/InteractiveMap';
+import { MapUnavailable } from './components/MapUnavailable';
 
 export function MapScreen(): JSX.Element {
-  return (
-    <Screen>
-      <ScreenTitle title="Map" />
-    </Screen>
-  );
+  const { BeachMap } = useNativeComponents();
+  return BeachMap ? <InteractiveMap BeachMap={BeachMap} /> : <MapUnavailable />;
 }

@@ -1,0 +1,18 @@
+import { useCallback, useEffect } from 'react';
+import { useAutoRefresh } from '../../hooks/useAutoRefresh';
+import { useBeachChanges } from '../../hooks/useBeachChanges';
+import { useStores } from '../../hooks/useStores';
+
+/** Keeps the pins and the user's position current. Call it in an `observer`. */
+export function useMapUpdates(): void {
+  const { map, core } = useStores();
+  const { bounds } = map.camera;
+
+  useEffect(() => map.centreOnFirstFix(), [map]);
+  useAutoRefresh(useCallback(() => core.location.locate(), [core]));
+  useAutoRefresh(useCallback(() => map.load(bounds), [map, bounds]));
+  useBeachChanges(
+    map.pins.map((pin) => pin.id),
+    useCallback(() => map.load(), [map]),
+  );
+}
