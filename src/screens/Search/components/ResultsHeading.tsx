@@ -20,7 +20,7 @@ export function ResultsHeading({
   const title =
     'place' in response
       ? `Within ${PLACE_RADIUS_KM} km of ${response.place.name}`
-      : 'Beaches';
+      : 'Best matches';
   if (response.totalCount === 0 && !('place' in response)) {
     return null;
   }

@@ -60,7 +60,7 @@ export const SearchEmptyState = observer(function SearchEmptyState({
       isCompact
       icon="magnify"
       timeOfDay="dawn"
-      title="No beaches match. Try a nearby town."
+      title={'No beaches match.\nTry a nearby town.'}
       text={describeUnpublishedRosters(response)}
     >
       {futurePatrol.isOn ? (
