@@ -33,6 +33,7 @@ export interface BeachRowProps extends Pick<
   'accessibilityActions' | 'onAccessibilityAction'
 > {
   beach: BeachSummary;
+  disabled?: boolean;
   /** The line under the name, such as "0.4 km · Bondi". */
   subtitle: string;
   /** Follows the name, as the bell of a followed beach does. */
@@ -68,6 +69,7 @@ export const BeachRow = observer(function BeachRow(props: BeachRowProps) {
     <TouchableCard
       testID="beach-row"
       label={describeRow(props, status)}
+      disabled={props.disabled}
       accessibilityActions={props.accessibilityActions}
       onAccessibilityAction={props.onAccessibilityAction}
       onPress={() => openBeach(beach, futurePatrol?.date)}
