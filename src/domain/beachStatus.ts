@@ -1,7 +1,11 @@
 import type { BeachSummary } from './beach';
 import { getHighestRank, type ReportRank } from './hazardReports';
 import { describePatrolStatus } from './patrolLabels';
-import { getPatrolStatus, type PatrolKind } from './patrolStatus';
+import {
+  getPatrolStatus,
+  type PatrolKind,
+  type PatrolStatus,
+} from './patrolStatus';
 import type { TimeStyle } from './timeLabels';
 
 /** Everything about a beach that changes with the clock, as plain values. */
@@ -14,6 +18,19 @@ export interface BeachStatus {
   hasFlags: boolean;
 }
 
+/** A map pin has 24 hours of sessions, which cannot rule out later ones. */
+function isNextPatrolUnknown(
+  beach: BeachSummary,
+  status: PatrolStatus,
+): boolean {
+  return (
+    beach.nextPatrolSession === undefined &&
+    status.kind === 'none' &&
+    status.nextPeriod === null &&
+    status.isRosterKnown
+  );
+}
+
 export function getBeachStatus(
   beach: BeachSummary,
   nowMs: number,
@@ -24,7 +41,9 @@ export function getBeachStatus(
   const isClosed = reportRank === 'closure';
   return {
     patrolKind: patrolStatus.kind,
-    patrolText: describePatrolStatus(patrolStatus, beach.zone, nowMs, style),
+    patrolText: isNextPatrolUnknown(beach, patrolStatus)
+      ? 'None for the rest of today'
+      : describePatrolStatus(patrolStatus, beach.zone, nowMs, style),
     reportRank,
     isClosed,
     hasFlags: patrolStatus.kind === 'now' && !isClosed,
