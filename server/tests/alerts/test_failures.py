@@ -1,7 +1,6 @@
 import asyncio
 import signal
 import sys
-from urllib.parse import urlsplit
 
 import pytest
 from pydantic import SecretStr
@@ -14,18 +13,14 @@ from dev.task_processes import build_environment
 from flagside.alerts import subscriber
 from flagside.alerts.push_sender import get_event_channel
 from flagside.alerts.tasks import run_delivery
-from tests.alerts.support import TcpProxy, wait_for_subscribers, wait_until
+from tests.alerts.support import wait_for_subscribers, wait_until
+from tests.tcp_proxy import run_proxy
 
 
 @pytest.fixture
 async def redis_proxy():
-    url = urlsplit(get_redis_url())
-    proxy = TcpProxy(url.hostname, url.port or 6379)
-    credentials, separator, _address = url.netloc.rpartition("@")
-    netloc = f"{credentials}{separator}127.0.0.1:{await proxy.start_listening()}"
-    proxy.url = url._replace(netloc=netloc).geturl()
-    yield proxy
-    await proxy.stop_listening()
+    async with run_proxy(get_redis_url(), 6379) as proxy:
+        yield proxy
 
 
 @pytest.fixture

@@ -7,8 +7,9 @@ from dev.mail_server import get_message_text, start_mail_server
 from flagside.alerts.settings import AlertSettings
 from flagside.alerts.tasks import run_operator_mail
 from flagside.beaches.models import Beach
-from tests.alerts.support import TcpProxy, wait_until
+from tests.alerts.support import wait_until
 from tests.publishing.publisher import format_time
+from tests.tcp_proxy import TcpProxy
 
 OPERATOR_EMAILS = ["duty@flagside.example", "manager@flagside.example"]
 

@@ -1,28 +1,16 @@
 """The API while PostgreSQL or Redis, behind a loopback proxy, is down or frozen."""
 
 import asyncio
-from contextlib import asynccontextmanager
-from urllib.parse import urlsplit
 
 import pytest
 
 from dev.databases import get_redis_url
 from flagside.middleware.rate_limit import BATCH_SIZE
-from tests.alerts.support import TcpProxy, wait_until
+from tests.alerts.support import wait_until
 from tests.builders import BONDI
+from tests.tcp_proxy import run_proxy
 
 POOL_SIZE = 2
-
-
-@asynccontextmanager
-async def run_proxy(url, default_port):
-    parts = urlsplit(url)
-    proxy = TcpProxy(parts.hostname, parts.port or default_port)
-    credentials, separator, _ = parts.netloc.rpartition("@")
-    address = f"{credentials}{separator}127.0.0.1:{await proxy.start_listening()}"
-    proxy.url = parts._replace(netloc=address).geturl()
-    yield proxy
-    await proxy.stop_listening()
 
 
 @pytest.fixture
