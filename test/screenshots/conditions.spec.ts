@@ -1,7 +1,10 @@
 import type { Page } from '@playwright/test';
+import { DAY_MS } from '../../src/domain/durations';
 import { chooseProviderMode, openConditions } from '../e2e/support/conditions';
 import { expect, test } from '../e2e/support/preview';
 import { saveScreenshot } from '../e2e/support/saveScreenshot';
+import { chooseFutureDate, searchFor } from '../e2e/support/search';
+import { ConditionsRecords } from '../fakeServer/conditionsRecords';
 
 const PAGE_PADDING = 12;
 
@@ -22,7 +25,7 @@ async function saveWholeTab(page: Page, name: string) {
 const BEACH_STATES = [
   { name: 'day' },
   { name: 'night', hour: 22 },
-  { name: 'one-tide', position: 'Cottesloe', beach: 'Cottesloe Beach' },
+  { name: 'cottesloe', position: 'Cottesloe', beach: 'Cottesloe Beach' },
   { name: 'darwin', position: 'Darwin', beach: 'Mindil Beach' },
 ];
 
@@ -60,6 +63,48 @@ test('conditions: values under a finger', async ({ page, preview }) => {
   await page.mouse.down();
   await expect(page.getByTestId('chart-readout').first()).toBeVisible();
   await saveScreenshot(page, 'conditions-scrub');
+});
+
+for (const [name, dayCount] of [
+  ['future-date', 6],
+  ['beyond-forecast', 20],
+] as const) {
+  test(`conditions: ${name}`, async ({ page, preview }) => {
+    await preview.launch();
+    await preview.openTab('Search');
+    await chooseFutureDate(preview, dayCount);
+    await searchFor(preview, 'bondi');
+    await preview.openBeach('Bondi Beach');
+    await preview.openTab('Conditions');
+    await page.getByRole('radiogroup').scrollIntoViewIfNeeded();
+    await saveScreenshot(page, `conditions-${name}`);
+  });
+}
+
+test('conditions: an estimate with one event a day, and gaps', async ({
+  page,
+  preview,
+}) => {
+  const records = new ConditionsRecords(new Date().toISOString());
+  const omitAfternoon = (hour: number) => (hour > 12 && hour < 17 ? null : {});
+  const json = records.buildConditions({
+    forecast: records.buildForecast(omitAfternoon),
+    swell: records.buildSwell(omitAfternoon),
+    tide: records.buildTide({
+      lowM: -0.62,
+      highM: 0.71,
+      halfPeriodMs: DAY_MS,
+      source: {
+        kind: 'estimate',
+        stationName: null,
+        distanceKm: null,
+        datum: 'meanSeaLevel',
+      },
+    }),
+  });
+  await page.route('**/conditions', (route) => route.fulfill({ json }));
+  await openConditions(preview);
+  await saveWholeTab(page, 'estimate-and-gaps');
 });
 
 test('conditions: large text', async ({ page, preview }) => {

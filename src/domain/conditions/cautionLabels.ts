@@ -39,12 +39,12 @@ const WORDINGS: Record<CautionKind, CautionWording> = {
   lowTide: {
     title: 'Around low tide',
     subject: 'low tide',
-    advice: 'Rips often run faster near low tide.',
+    advice: 'Rips often run faster when the water is low.',
   },
   sun: {
     title: 'Sun protection',
     subject: 'UV',
-    advice: 'Cover up and use shade.',
+    advice: 'Cover up.',
     describePeak: (uvIndex) => `UV up to ${uvIndex}, ${getUvBand(uvIndex)}.`,
   },
 };

@@ -1,5 +1,5 @@
 import { HOUR_MS } from '../durations';
-import { containsInstant, type Interval } from './day';
+import { containsInstant, getRemainder, type Day, type Interval } from './day';
 
 /** A forecast point, which stands for the hour that starts at `time`. */
 export interface HourlyPoint {
@@ -39,6 +39,16 @@ export function listPointsDuring<Point extends HourlyPoint>(
     const { startMs, endMs } = getHour(point);
     return startMs < interval.endMs && endMs > interval.startMs;
   });
+}
+
+/** Lists the points of the rest of `day`, or none if `points` end before it. */
+export function listRemainingPoints<Point extends HourlyPoint>(
+  points: readonly Point[],
+  day: Day,
+): Point[] {
+  // In a half-hour zone, the last point of one day overlaps the next.
+  const reachesDay = points.some(({ time }) => Date.parse(time) >= day.startMs);
+  return reachesDay ? listPointsDuring(points, getRemainder(day)) : [];
 }
 
 /** Widens `interval` to take in the next point, so a line reaches its end. */

@@ -1,12 +1,12 @@
 import type { SwellPoint } from '../../api/generated';
 import { getCompassAbbreviation, getCompassPoint } from './compass';
-import { getRemainder, type Day } from './day';
+import type { Day } from './day';
 import {
   findPointAt,
   getPeak,
   getTrend,
   getTrough,
-  listPointsDuring,
+  listRemainingPoints,
   listSamples,
 } from './series';
 import { formatMetres, joinParts } from './wording';
@@ -44,7 +44,7 @@ export function describeSwell(
   points: readonly SwellPoint[],
   day: Day,
 ): string | null {
-  const remainingPoints = listPointsDuring(points, getRemainder(day));
+  const remainingPoints = listRemainingPoints(points, day);
   const heights = listSamples(remainingPoints, ({ heightM }) => heightM);
   if (heights.length === 0) {
     return null;

@@ -1,7 +1,13 @@
 import type { ForecastPoint } from '../../api/generated';
 import { formatTime } from '../timeLabels';
-import { getRemainder, type Day } from './day';
-import { getPeak, getTrough, listPointsDuring, listSamples } from './series';
+import type { Day } from './day';
+import {
+  getPeak,
+  getTrough,
+  listPointsDuring,
+  listRemainingPoints,
+  listSamples,
+} from './series';
 import { formatTemperature, joinParts } from './wording';
 
 /** With fewer hours, the day's real minimum or maximum may be missing. */
@@ -136,7 +142,7 @@ export function formatDaySummary({
 
 function describeRain(points: readonly ForecastPoint[], day: Day): string {
   const chances = listSamples(
-    listPointsDuring(points, getRemainder(day)),
+    listRemainingPoints(points, day),
     getRainChancePercent,
   ).filter(({ value }) => value >= MIN_NOTABLE_RAIN_CHANCE_PERCENT);
   if (chances.length === 0) {
@@ -147,12 +153,12 @@ function describeRain(points: readonly ForecastPoint[], day: Day): string {
   return `, with the chance of rain peaking at ${value}% around ${time}`;
 }
 
-/** Returns null when `day` has no points. */
+/** Returns null when the rest of `day` has no points. */
 export function describeWeather(
   points: readonly ForecastPoint[],
   day: Day,
 ): string | null {
-  if (listPointsDuring(points, day).length === 0) {
+  if (listRemainingPoints(points, day).length === 0) {
     return null;
   }
   const summary =

@@ -5,13 +5,13 @@ import {
   getCompassAbbreviation,
   getCompassPoint,
 } from './compass';
-import { getRemainder, type Day } from './day';
+import type { Day } from './day';
 import {
   findPointAt,
   getPeak,
   getTrend,
   getTrough,
-  listPointsDuring,
+  listRemainingPoints,
   listSamples,
 } from './series';
 import { joinParts } from './wording';
@@ -80,7 +80,7 @@ export function describeWind(
   day: Day,
   facingDeg: number | null,
 ): string | null {
-  const remainingPoints = listPointsDuring(points, getRemainder(day));
+  const remainingPoints = listRemainingPoints(points, day);
   const speeds = listSamples(remainingPoints, getSpeedKmh);
   if (speeds.length === 0) {
     return null;

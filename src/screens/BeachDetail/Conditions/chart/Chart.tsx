@@ -182,6 +182,8 @@ export function Chart({
             <Cursor
               frame={frame}
               cursorTime={cursorTime}
+              height={height}
+              labelBoxes={plotAnnotations}
               getReadout={getReadout}
             />
           </View>

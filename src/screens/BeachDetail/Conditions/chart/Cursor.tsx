@@ -2,9 +2,11 @@ import type { IObservableValue } from 'mobx';
 import { observer } from 'mobx-react-lite';
 import type { PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
+import Svg, { Path } from 'react-native-svg';
 import { Text } from '../../../../components/Text';
 import { formatTime } from '../../../../domain/timeLabels';
 import { radius, spacing, useTheme } from '../../../../theme';
+import { buildInterruptedLinePath, type Box } from './annotations';
 import { Dot } from './Dot';
 import { clamp, type Frame } from './frame';
 
@@ -23,6 +25,8 @@ export interface Readout {
 interface Props {
   frame: Frame;
   cursorTime: CursorTime;
+  height: number;
+  labelBoxes: readonly Box[];
   getReadout(timeMs: number): Readout | null;
 }
 
@@ -30,6 +34,8 @@ interface Props {
 export const Cursor = observer(function Cursor({
   frame,
   cursorTime,
+  height,
+  labelBoxes,
   getReadout,
 }: Props) {
   const { colors } = useTheme();
@@ -39,11 +45,16 @@ export const Cursor = observer(function Cursor({
   }
   const readout = getReadout(timeMs);
   const x = clamp(frame.getX(readout?.timeMs ?? timeMs), 0, frame.width);
-  const ink = { backgroundColor: colors.textPrimary };
 
   return (
     <View style={styles.cursor}>
-      <View style={[styles.line, ink, { left: x }]} />
+      <Svg width={frame.width} height={height}>
+        <Path
+          d={buildInterruptedLinePath(x, height, labelBoxes)}
+          stroke={colors.textPrimary}
+          strokeWidth={1.5}
+        />
+      </Svg>
       {readout && readout.y !== null && (
         <Dot
           x={x}
@@ -55,7 +66,10 @@ export const Cursor = observer(function Cursor({
       )}
       <View style={styles.track}>
         <View style={{ flex: x }} />
-        <View testID="chart-readout" style={[styles.readout, ink]}>
+        <View
+          testID="chart-readout"
+          style={[styles.readout, { backgroundColor: colors.textPrimary }]}
+        >
           <Text variant="captionStrong" color="surface">
             {readout
               ? `${formatTime(frame.day.zone, readout.timeMs, 'short')} · ${readout.title}`
@@ -86,13 +100,6 @@ export const HiddenUnderCursor = observer(function HiddenUnderCursor({
 const styles = StyleSheet.create({
   cursor: { ...StyleSheet.absoluteFill, pointerEvents: 'none' },
   hidden: { opacity: 0 },
-  line: {
-    position: 'absolute',
-    top: -spacing.md,
-    bottom: 0,
-    width: 1.5,
-    marginLeft: -0.75,
-  },
   track: {
     position: 'absolute',
     bottom: '100%',

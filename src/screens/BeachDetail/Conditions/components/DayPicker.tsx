@@ -1,4 +1,4 @@
-import { useRef, type JSX } from 'react';
+import { useRef, useState, type JSX } from 'react';
 import { ScrollView, StyleSheet, type LayoutChangeEvent } from 'react-native';
 import type { ForecastPoint } from '../../../../api/generated';
 import { Icon } from '../../../../components/Icon';
@@ -38,6 +38,7 @@ export function DayPicker({
 }: Props): JSX.Element {
   const { colors, cardShadow } = useTheme();
   const scrollViewRef = useRef<ScrollView>(null);
+  const [initialDate] = useState(selectedDate);
 
   const scrollIntoView = ({
     nativeEvent: { layout },
@@ -74,7 +75,7 @@ export function DayPicker({
               ', ',
             )}
             onPress={() => onSelect(day.date)}
-            onLayout={isSelected ? scrollIntoView : undefined}
+            onLayout={day.date === initialDate ? scrollIntoView : undefined}
             style={[styles.day, cardShadow, { backgroundColor }]}
           >
             <Text variant="labelStrong" color={color}>

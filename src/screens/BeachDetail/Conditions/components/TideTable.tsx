@@ -1,5 +1,5 @@
 import type { JSX } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { TideBlock, TideEvent } from '../../../../api/generated';
 import { Card, CardHeader } from '../../../../components/Card';
 import { Icon } from '../../../../components/Icon';
@@ -33,6 +33,8 @@ import {
 import { radius, spacing, useTheme } from '../../../../theme';
 import { useIsNarrow } from '../useIsNarrow';
 
+const MAX_FOUR_COLUMN_FONT_SCALE = 1.15;
+
 function describeEvent({ time, kind, heightM }: TideEvent, zone: Zone): string {
   return `${capitalize(kind)} ${formatTime(zone, Date.parse(time))}, ${formatTideHeight(heightM)}`;
 }
@@ -44,9 +46,11 @@ function EventCell({
   event: TideEvent;
   zone: Zone;
 }): JSX.Element {
+  const hasLargeText =
+    useWindowDimensions().fontScale > MAX_FOUR_COLUMN_FONT_SCALE;
   const color = kind === 'high' ? 'primary' : 'textSecondary';
   return (
-    <View style={styles.cell}>
+    <View style={[styles.cell, hasLargeText && styles.wideCell]}>
       <View style={styles.kind}>
         <Text variant="labelStrong" color={color}>
           {capitalize(kind)}
@@ -185,5 +189,6 @@ const styles = StyleSheet.create({
     rowGap: spacing.sm,
   },
   cell: { minWidth: '24.9%', paddingRight: spacing.sm - 2 },
+  wideCell: { minWidth: '49.9%' },
   kind: { flexDirection: 'row', alignItems: 'center' },
 });

@@ -38,6 +38,7 @@ import { MissingDay } from './BlockCard';
 const CURVE_HEIGHT = 48;
 const RAIN_HEIGHT = 34;
 const SECTION_GAP = 10;
+const MIN_DRAWN_RAIN_CHANCE_PERCENT = 10;
 /** Keeps a mild day from looking changeable. */
 const MIN_SCALE_RANGE_C = 8;
 
@@ -61,6 +62,9 @@ export function WeatherChart({ points, ...timeline }: Props): JSX.Element {
 
   const dayPoints = listPointsDuring(points, extendToNextPoint(frame.day));
   const temperatures = listSamples(dayPoints, ({ airTempC }) => airTempC);
+  const rainChances = listSamples(dayPoints, getRainChancePercent).filter(
+    ({ value }) => value >= MIN_DRAWN_RAIN_CHANCE_PERCENT,
+  );
   const curveTop = getTickRowBottom(frame) + SECTION_GAP;
   const height = curveTop + CURVE_HEIGHT + SECTION_GAP + RAIN_HEIGHT;
   const getY = createScale(
@@ -122,7 +126,7 @@ export function WeatherChart({ points, ...timeline }: Props): JSX.Element {
         />
         <Bars
           frame={frame}
-          samples={listSamples(dayPoints, getRainChancePercent)}
+          samples={rainChances}
           getY={createScale([0, 100], height, height - RAIN_HEIGHT)}
           getColor={() => 'chart'}
         />
