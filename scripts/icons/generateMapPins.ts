@@ -6,6 +6,9 @@ const OUTPUT_DIRECTORY = 'src/assets/mapPins';
 const CANVAS_SIZE = 40;
 const DENSITY_SUFFIXES = { 1: '', 2: '@2x', 3: '@3x' };
 
+const LATER_TODAY_COLOR = '#A86400';
+const UNPATROLLED_COLOR = '#64747C';
+
 const STROKE =
   'fill="none" stroke="#FFFFFF" stroke-width="1.7" stroke-linecap="round" stroke-linejoin="round"';
 
@@ -28,16 +31,18 @@ const PINS = {
     <path d="M-6-7v15" ${STROKE}/>`,
   ),
   laterToday: drawDisc(
-    '#A86400',
+    LATER_TODAY_COLOR,
     `<g ${STROKE}><circle r="7.3"/><path d="M0-4v4.4l3.2 1.9"/></g>`,
   ),
   none: drawDisc(
-    '#64747C',
-    `<path d="M-4.6 7.4V-4.2M-1.6-6.2h8.2v8.4M-4.6 2.2h6.2M-7.4-7L6.2 6.8" ${STROKE}/>`,
+    UNPATROLLED_COLOR,
+    `<path d="M-5 7.5V-6H6.5L4.3-2l2.2 4H-5" ${STROKE}/>
+    <path d="M-6.6-8L8.2 6.2" stroke="${UNPATROLLED_COLOR}" stroke-width="3.4"/>
+    <path d="M-7.6-7L7 7" ${STROKE}/>`,
   ),
   closed: drawDisc(
     brandColors.closure,
-    `<path d="M-3.5-8.4h7l4.9 4.9v7l-4.9 4.9h-7l-4.9-4.9v-7z" fill="#FFFFFF"/>
+    `<path d="M-3.1-7.5h6.2l4.4 4.4v6.2l-4.4 4.4h-6.2l-4.4-4.4v-6.2z" fill="#FFFFFF"/>
     ${drawExclamationMark(brandColors.closure)}`,
   ),
   majorHazard: `<path d="M0-13L14.5 12.5h-29z" fill="${brandColors.closure}" stroke="#FFFFFF"

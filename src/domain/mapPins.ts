@@ -1,5 +1,6 @@
 import type { BeachSummary } from './beach';
 import { getBeachStatus } from './beachStatus';
+import { isAlertRank } from './hazardReports';
 import type { PatrolKind } from './patrolStatus';
 import type { Position } from './position';
 
@@ -9,7 +10,8 @@ export interface MapPin extends Position {
   id: string;
   name: string;
   kind: PinKind;
-  hasMajorHazard: boolean;
+  /** True during a closure or a major hazard. */
+  hasAlert: boolean;
 }
 
 /** A closure outranks a patrol. */
@@ -22,7 +24,7 @@ export function buildMapPin(beach: BeachSummary, nowMs: number): MapPin {
     lat,
     lng,
     kind: isClosed ? 'closed' : patrolKind,
-    hasMajorHazard: reportRank === 'major',
+    hasAlert: isAlertRank(reportRank),
   };
 }
 

@@ -12,6 +12,8 @@ import { roundPosition, type Position } from '../domain/position';
 export const CAMERA_SETTLE_DELAY_MS = 250;
 export const COUNTRY_CAMERA: MapCamera = { lat: -28, lng: 133.6, zoom: 2.25 };
 export const LOCAL_ZOOM = 12;
+/** Zooming in by this much keeps the middle 70% of the view. */
+const EDGE_MARGIN_ZOOM = 0.5;
 
 /** What the map shows, and where it has been told to go. */
 export class MapCameraStore {
@@ -43,6 +45,18 @@ export class MapCameraStore {
     return (
       this.viewportSize && getVisibleBounds(this.current, this.viewportSize)
     );
+  }
+
+  /** True if `position` is in view and clear of the controls at the edges. */
+  isWellInView({ lat, lng }: Position): boolean {
+    if (this.viewportSize === null) {
+      return false;
+    }
+    const { south, west, north, east } = getVisibleBounds(
+      { ...this.current, zoom: this.current.zoom + EDGE_MARGIN_ZOOM },
+      this.viewportSize,
+    );
+    return south <= lat && lat <= north && west <= lng && lng <= east;
   }
 
   setViewportSize({ width, height }: ViewportSize): void {

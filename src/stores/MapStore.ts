@@ -153,12 +153,20 @@ export class MapStore {
     return this.beaches.find(({ id }) => id === beachId);
   }
 
-  /** Most people are inland, so the first view widens until it has a beach. */
+  /**
+   * Most people are inland, so the opening view widens until it shows a beach.
+   * Overseas, it ends on the whole country.
+   */
   private widenEmptyOpeningView(): void {
-    const { current, isUserControlled } = this.camera;
-    const canWiden = current.zoom - ZOOM_STEP > COUNTRY_CAMERA.zoom;
-    if (this.totalCount === 0 && !isUserControlled && canWiden) {
-      this.camera.zoomBy(-ZOOM_STEP);
+    const { camera } = this;
+    const hasBeach = this.beaches.some((beach) => camera.isWellInView(beach));
+    if (hasBeach || camera.isUserControlled) {
+      return;
+    }
+    if (camera.current.zoom - ZOOM_STEP > COUNTRY_CAMERA.zoom) {
+      camera.zoomBy(-ZOOM_STEP);
+    } else {
+      camera.moveTo(COUNTRY_CAMERA);
     }
   }
 

@@ -39,6 +39,13 @@ test('map: pins, card, list and an empty view', async ({ page, preview }) => {
   await saveScreenshot(page, 'map-empty');
 });
 
+test('map: an expanded cluster', async ({ page, preview }) => {
+  const map = await openMap(preview);
+  await map.pressBeach('tamarama-beach');
+  await map.pressBeach('tamarama-beach');
+  await saveScreenshot(page, 'map-cluster-expanded');
+});
+
 test('map: location denied', async ({ page, preview }) => {
   await openMap(preview, { query: 'location=denied' });
   await saveScreenshot(page, 'map-country');
@@ -54,7 +61,7 @@ test('map: offline with a saved beach', async ({ page, preview }) => {
   await preview.openBeach('Bondi Beach');
   await preview.getButton('Save').click();
   await preview.getButton('Back').click();
-  await page.waitForLoadState('networkidle');
+  await expect(preview.getText('Bondi Beach saved')).toBeHidden();
   await preview.setOnline(false);
   await expect(preview.getText('Your saved beaches')).toBeVisible();
   await map.waitUntilIdle();

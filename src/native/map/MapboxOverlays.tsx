@@ -11,6 +11,7 @@ import {
 import {
   buildOverlayLayers,
   CLUSTER_MAX_ZOOM,
+  CLUSTER_PROPERTIES,
   CLUSTER_RADIUS,
   PRESS_BOX_SIZE,
   type OverlayLayer,
@@ -23,6 +24,7 @@ const CLUSTERING = {
   cluster: true,
   clusterRadius: CLUSTER_RADIUS,
   clusterMaxZoomLevel: CLUSTER_MAX_ZOOM,
+  clusterProperties: CLUSTER_PROPERTIES,
 };
 
 export function MapboxOverlays({

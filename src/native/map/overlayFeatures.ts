@@ -45,7 +45,7 @@ export function buildPinFeatures(
       pinId: pin.id,
       name: pin.name,
       kind: pin.kind,
-      hasMajorHazard: pin.hasMajorHazard,
+      alertCount: pin.hasAlert ? 1 : 0,
       isSelected,
       drawOrder: DRAW_ORDER[isSelected ? 'selected' : pin.kind],
     });

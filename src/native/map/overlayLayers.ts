@@ -19,6 +19,13 @@ export type OverlayLayers = Record<'user' | 'pins' | 'labels', OverlayLayer[]>;
 export const CLUSTER_RADIUS = 34;
 /** Above this zoom every beach has its own pin. */
 export const CLUSTER_MAX_ZOOM = 13;
+/** A cluster stays neutral, but must not hide a closure or a major hazard. */
+export const CLUSTER_PROPERTIES = {
+  alertCount: [
+    ['+', ['accumulated'], ['get', 'alertCount']],
+    ['get', 'alertCount'],
+  ],
+};
 /** A press hits whatever touches this square, so a pin's target exceeds 44. */
 export const PRESS_BOX_SIZE = 20;
 
@@ -115,11 +122,15 @@ function buildPinLayers(colors: MapColors): OverlayLayer[] {
     {
       id: 'hazard-badges',
       type: 'symbol',
-      filter: ['==', ['get', 'hasMajorHazard'], true],
+      filter: [
+        'all',
+        ['>', ['get', 'alertCount'], 0],
+        ['!=', ['get', 'kind'], 'closed'],
+      ],
       style: {
         iconImage: 'majorHazard',
-        iconSize: scaleIfSelected(0.55),
-        iconOffset: [22, -24],
+        iconSize: scaleIfSelected(0.52),
+        iconOffset: [27, -28],
         iconAllowOverlap: true,
         iconIgnorePlacement: true,
       },

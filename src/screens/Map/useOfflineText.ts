@@ -6,5 +6,5 @@ export function useOfflineText(): string {
   const updateTime = useDeviceTimeLabel(useStores().map.fetchedAtMs);
   return updateTime === null
     ? 'Reconnect to see beaches on the map.'
-    : `Pins are from ${updateTime} and may miss hazards and closures.`;
+    : `Pins are from ${updateTime} and may be out of date.`;
 }

@@ -4,8 +4,9 @@ import type { Position } from '../../../src/domain/position';
 
 /** Drives the preview's map, whose pins are pixels and not elements. */
 export class MapDriver {
-  private bounds: Bounds | null = null;
-  private positionsById = new Map<string, Position>();
+  /** The bounds and beaches of the latest response. */
+  bounds: Bounds | null = null;
+  private beaches: (Position & { id: string })[] = [];
 
   constructor(private readonly page: Page) {
     page.on('response', async (response) => {
@@ -14,7 +15,7 @@ export class MapDriver {
         const { beaches } = await response
           .json()
           .catch(() => ({ beaches: [] }));
-        beaches.forEach((beach) => this.positionsById.set(beach.id, beach));
+        this.beaches = beaches;
         const [south, west, north, east] = [
           'south',
           'west',
@@ -24,6 +25,10 @@ export class MapDriver {
         this.bounds = { south, west, north, east };
       }
     });
+  }
+
+  get beachIds(): string[] {
+    return this.beaches.map(({ id }) => id);
   }
 
   /** Waits until the map has been at rest for longer than a reload's delay. */
@@ -49,7 +54,7 @@ export class MapDriver {
     const map = this.page.getByTestId('beach-map');
     const { width } = (await map.boundingBox())!;
     const { west, east, north } = this.bounds!;
-    const { lat, lng } = this.positionsById.get(beachId)!;
+    const { lat, lng } = this.beaches.find(({ id }) => id === beachId)!;
     const pointsPerDegree = width / (east - west);
     const x = (lng - west) * pointsPerDegree;
     const y = (projectLatitude(north) - projectLatitude(lat)) * pointsPerDegree;

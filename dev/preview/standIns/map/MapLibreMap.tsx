@@ -9,7 +9,7 @@ import {
   toCoordinates,
 } from '../../../../src/native/map/overlayFeatures';
 import type { BeachMapProps } from '../../../../src/services/components/BeachMapProps';
-import { spacing } from '../../../../src/theme';
+import { spacing, useTheme } from '../../../../src/theme';
 import { createMap } from './createMap';
 
 const CONTAINER_STYLE = { flex: 1 };
@@ -17,6 +17,7 @@ const CONTAINER_STYLE = { flex: 1 };
 export default function MapLibreMap(props: BeachMapProps): JSX.Element {
   const { pins, selectedPinId, userFix, targetCamera, moveDurationMs } = props;
   const containerRef = useRef<HTMLDivElement>(null);
+  const backgroundColor = useTheme().colors.surface;
   const propsRef = useRef(props);
   const [map, setMap] = useState<MapLibre | null>(null);
 
@@ -55,7 +56,11 @@ export default function MapLibreMap(props: BeachMapProps): JSX.Element {
       <div ref={containerRef} data-testid="beach-map" style={CONTAINER_STYLE} />
       <Text
         color="textSecondary"
-        style={[styles.attribution, { bottom: props.bottomInset }]}
+        maxFontSizeMultiplier={1}
+        style={[
+          styles.attribution,
+          { bottom: props.bottomInset, backgroundColor },
+        ]}
       >
         © OpenStreetMap, GeoNames
       </Text>
@@ -66,8 +71,12 @@ export default function MapLibreMap(props: BeachMapProps): JSX.Element {
 const styles = StyleSheet.create({
   attribution: {
     position: 'absolute',
-    left: spacing.lg,
-    fontSize: 10,
+    left: spacing.md,
+    marginBottom: spacing.sm,
+    paddingHorizontal: spacing.xs,
+    borderRadius: spacing.xs,
+    fontSize: 9,
+    lineHeight: 14,
     pointerEvents: 'none',
   },
 });

@@ -8,6 +8,7 @@ import type { MapColors } from '../../../../src/native/map/mapColors';
 import {
   buildOverlayLayers,
   CLUSTER_MAX_ZOOM,
+  CLUSTER_PROPERTIES,
   CLUSTER_RADIUS,
 } from '../../../../src/native/map/overlayLayers';
 import { convertOverlayLayer, LABEL_FONT } from './convertOverlayLayer';
@@ -22,6 +23,7 @@ const CLUSTERED_SOURCE: GeoJSONSourceSpecification = {
   cluster: true,
   clusterRadius: CLUSTER_RADIUS,
   clusterMaxZoom: CLUSTER_MAX_ZOOM,
+  clusterProperties: CLUSTER_PROPERTIES,
 };
 
 function buildBaseLayers(colors: MapColors): LayerSpecification[] {

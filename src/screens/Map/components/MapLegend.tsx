@@ -36,7 +36,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'center',
-    gap: 0,
+    rowGap: 0,
     columnGap: spacing.md,
     padding: spacing.sm,
   },
