@@ -64,6 +64,22 @@ describe('on Android', () => {
     expect(permissions.requestMultiple).not.toHaveBeenCalled();
   });
 
+  test('the best accuracy is a new GPS fix', async () => {
+    const { geolocation, service } = setUp([FINE, COARSE], POSITION);
+    await service.getCurrentFix('best');
+    expect(getRequestOptions(geolocation)).toMatchObject([
+      { enableHighAccuracy: true, maximumAge: 0 },
+    ]);
+  });
+
+  test('the best accuracy does not use GPS under an approximate grant', async () => {
+    const { geolocation, service } = setUp([COARSE], POSITION);
+    await service.getCurrentFix('best');
+    expect(getRequestOptions(geolocation)).toMatchObject([
+      { enableHighAccuracy: false },
+    ]);
+  });
+
   test('reports denied when neither permission is granted', async () => {
     const { service } = setUp([], POSITION);
     expect(await service.getCurrentFix()).toEqual({ status: 'denied' });
@@ -136,4 +152,12 @@ describe('on iOS', () => {
     const service = createIosLocationService(createGeolocation(POSITION));
     await expect(service.requestPermission()).resolves.toBeUndefined();
   });
+});
+
+test('on iOS the best accuracy is a new GPS fix', async () => {
+  const geolocation = createGeolocation(POSITION);
+  await createIosLocationService(geolocation).getCurrentFix('best');
+  expect(getRequestOptions(geolocation)).toMatchObject([
+    { enableHighAccuracy: true, maximumAge: 0 },
+  ]);
 });

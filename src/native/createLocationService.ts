@@ -6,6 +6,7 @@ import type {
 } from '@react-native-community/geolocation';
 import type { PermissionsAndroid } from 'react-native';
 import type {
+  FixAccuracy,
   LocationResult,
   LocationService,
 } from '../services/LocationService';
@@ -30,6 +31,12 @@ const MAX_FIX_AGE_MS = 60_000;
 const ANDROID_NETWORK_TIMEOUT_MS = 6_000;
 const ANDROID_GPS_TIMEOUT_MS = 12_000;
 const SINGLE_REQUEST_TIMEOUT_MS = 18_000;
+
+const SATELLITE_FIX_OPTIONS: GeolocationOptions = {
+  enableHighAccuracy: true,
+  maximumAge: 0,
+  timeout: SINGLE_REQUEST_TIMEOUT_MS,
+};
 
 function toLocatedResult(position: GeolocationResponse): LocationResult {
   const { latitude, longitude, accuracy } = position.coords;
@@ -76,8 +83,13 @@ export function createIosLocationService(
 ): LocationService {
   disableAutomaticPrompts(geolocation);
 
-  const getCurrentFix = () =>
-    readPosition(geolocation, { timeout: SINGLE_REQUEST_TIMEOUT_MS });
+  const getCurrentFix = (accuracy?: FixAccuracy) =>
+    readPosition(
+      geolocation,
+      accuracy === 'best'
+        ? SATELLITE_FIX_OPTIONS
+        : { timeout: SINGLE_REQUEST_TIMEOUT_MS },
+    );
 
   return {
     getCurrentFix,
@@ -119,10 +131,14 @@ export function createAndroidLocationService(
     });
   }
 
-  async function readPermittedPosition(): Promise<LocationResult> {
+  async function readPermittedPosition(
+    accuracy?: FixAccuracy,
+  ): Promise<LocationResult> {
     switch (await getGrant()) {
       case 'precise':
-        return readPrecisePosition();
+        return accuracy === 'best'
+          ? readPosition(geolocation, SATELLITE_FIX_OPTIONS)
+          : readPrecisePosition();
       case 'approximate':
         // enableHighAccuracy fails without ACCESS_FINE_LOCATION.
         return readPosition(geolocation, {
@@ -139,9 +155,9 @@ export function createAndroidLocationService(
         await permissions.requestMultiple([FINE_LOCATION, COARSE_LOCATION]);
       }
     },
-    async getCurrentFix() {
+    async getCurrentFix(accuracy) {
       try {
-        return await readPermittedPosition();
+        return await readPermittedPosition(accuracy);
       } catch (error) {
         logFailure('getCurrentFix', error);
         return { status: 'unavailable' };
