@@ -47,6 +47,8 @@ async function saveWithBothTextSizes(
   name: string,
 ): Promise<void> {
   await saveWholeScreen(preview.page, name);
+  // A browser reports no font scale; this width selects the large-text layout.
+  await preview.page.setViewportSize({ width: 299, height: 568 });
   await preview.doubleTextSize();
   await saveWholeScreen(preview.page, `${name}-large-text`);
 }

@@ -1,7 +1,8 @@
 import type { JSX } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import type { GuideArticle } from '../../api/generated';
+import { useIsTextCramped } from '../../hooks/useIsTextCramped';
 import { useNativeComponents } from '../../hooks/useNativeComponents';
 import { useOpenArticle } from '../../hooks/useOpenArticle';
 import { brandColors, radius, spacing } from '../../theme';
@@ -9,9 +10,6 @@ import { Icon } from '../Icon';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
 import { getTopicStyle } from './topicStyles';
-
-/** Below this width, divided by the font scale, a long word would not fit. */
-const MIN_TWO_COLUMN_WIDTH = 300;
 
 function TileWave(): JSX.Element {
   return (
@@ -60,8 +58,7 @@ function TopicTile({ article, isFullWidth }: TileProps): JSX.Element {
 
 /** A tile for each article, which opens it. */
 export function TopicGrid({ articles }: { articles: GuideArticle[] }): JSX.Element {
-  const { width, fontScale } = useWindowDimensions();
-  const isFullWidth = width / fontScale < MIN_TWO_COLUMN_WIDTH;
+  const isFullWidth = useIsTextCramped();
   return (
     <View style={styles.grid}>
       {articles.map((article) => (

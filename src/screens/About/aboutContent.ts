@@ -39,7 +39,7 @@ export const PRIVACY: Fact[] = [
   {
     icon: 'cellphone',
     title: 'Stored on your phone',
-    text: 'Your saved and followed beaches, recent searches, the last beach information you loaded, guide updates, and a random ID with a record of the alerts shown.',
+    text: 'Your saved and followed beaches, the last beach information you loaded, guide updates, and a random ID with a record of the alerts shown.',
   },
   {
     icon: 'upload-outline',

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 import { Path } from 'react-native-svg';
 import { buildArticle, serveGuide } from '../../../test/fakeServer/guideRoutes';
 import {
@@ -52,4 +53,12 @@ test('a topic that the server adds gets a tile on reconnection', async () => {
   await applyChange(() => context.device.network.setConnected(true));
   await press('Reefs');
   expect(screen.getByRole('img', { name: 'First picture' })).toBeVisible();
+});
+
+test('tiles take the full width at 200% text on a small phone', async () => {
+  const window = Dimensions.get('window');
+  Dimensions.set({ window: { ...window, width: 320, fontScale: 2 } });
+  await openSafety();
+  expect(screen.getByLabelText('CPR')).toHaveStyle({ flexBasis: '100%' });
+  await applyChange(() => Dimensions.set({ window }));
 });

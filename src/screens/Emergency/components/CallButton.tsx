@@ -1,5 +1,5 @@
 import type { JSX } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, Text as NativeText, View } from 'react-native';
 import { Icon } from '../../../components/Icon';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
@@ -27,9 +27,10 @@ export function CallButton(): JSX.Element {
         </Text>
       </Touchable>
       <Text style={styles.centered}>
-        Ask for <Text variant="bodyStrong">Police</Text> if someone is in the
-        water, or <Text variant="bodyStrong">Ambulance</Text> if they are hurt
-        or ill.
+        Ask for <NativeText style={styles.strong}>Police</NativeText> if someone
+        is in the water, or{' '}
+        <NativeText style={styles.strong}>Ambulance</NativeText> if they are
+        hurt or ill.
       </Text>
     </View>
   );
@@ -49,5 +50,6 @@ const styles = StyleSheet.create({
     borderRadius: radius.feature,
     backgroundColor: brandColors.closure,
   },
+  strong: { fontWeight: '700' },
   centered: { textAlign: 'center' },
 });

@@ -1,4 +1,5 @@
 import { observer } from 'mobx-react-lite';
+import type { JSX } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Notice } from '../../../components/Notice';
 import { Text } from '../../../components/Text';
@@ -19,7 +20,6 @@ import { useStores } from '../../../hooks/useStores';
 import type { LocationFix } from '../../../services/LocationService';
 import type { NearbyBeach } from '../../../stores/NearbyStore';
 import { spacing, useTheme } from '../../../theme';
-import type { JSX } from 'react';
 
 function Coordinate({
   name,

@@ -2,6 +2,7 @@ import type { JSX } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { PatrolFlagPair } from '../../../components/PatrolFlagPair';
 import { Text } from '../../../components/Text';
+import { useIsTextCramped } from '../../../hooks/useIsTextCramped';
 import { useNativeComponents } from '../../../hooks/useNativeComponents';
 import { brandColors, radius, spacing } from '../../../theme';
 
@@ -9,9 +10,10 @@ const GRADIENT = ['#FFF1C7', '#FFDB70'] as const;
 
 export function FlagsNotice(): JSX.Element {
   const { Gradient } = useNativeComponents();
+  const isTextCramped = useIsTextCramped();
   const { onYellow } = brandColors;
   return (
-    <View accessible style={styles.notice}>
+    <View accessible style={[styles.notice, !isTextCramped && styles.row]}>
       <Gradient colors={GRADIENT} direction="diagonal" />
       <PatrolFlagPair size={64} poleColor={onYellow} />
       <View style={styles.body}>
@@ -28,8 +30,6 @@ export function FlagsNotice(): JSX.Element {
 
 const styles = StyleSheet.create({
   notice: {
-    flexDirection: 'row',
-    alignItems: 'center',
     gap: spacing.md,
     paddingVertical: spacing.md,
     paddingHorizontal: spacing.lg,
@@ -37,5 +37,6 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
     backgroundColor: GRADIENT[0],
   },
-  body: { flex: 1, gap: 2 },
+  row: { flexDirection: 'row', alignItems: 'center' },
+  body: { flexShrink: 1, gap: 2 },
 });
