@@ -11,9 +11,9 @@ from sqlalchemy.ext.asyncio import AsyncConnection
 from dev.sample_data.patrol_patterns import PATROL_PATTERNS
 from dev.sample_data.patrol_rules import PatrolPattern, generate_sessions
 from dev.sample_data.reports import SAMPLE_REPORTS, build_report_row
-from flagside.beaches.profile_repository import upsert_rows
 from flagside.beaches.profile_schemas import BeachProfile
 from flagside.beaches.profile_service import upsert_beach_profiles
+from flagside.catalogue import upsert_rows
 from flagside.database import Database
 from flagside.hazards.models import HazardReport
 from flagside.imports.csv_formats import BEACH_FORMAT

@@ -122,3 +122,53 @@ async def test_concurrent_writers_create_one_beach(cli, database):
 
     await asyncio.gather(*(publish_beach(f"bondi-{index}") for index in range(4)))
     assert await cli.fetch_rows("SELECT count(*) FROM beaches") == [(1,)]
+
+
+async def test_position_corrected_across_a_border_changes_the_timezone(cli):
+    await cli.import_file("beaches", "id,name,lat,lng\na,Duranbah,-28.1664,153.5375")
+    await cli.import_file("beaches", "id,lat,lng\na,-28.1685,153.5520")
+    query = "SELECT state, timezone FROM beaches"
+    assert await cli.fetch_rows(query) == [("NSW", "Australia/Sydney")]
+
+
+async def test_move_within_a_timezone_keeps_the_published_area_and_state(cli, rows):
+    await rows.add_beach(area="Booderee", state="JBT")
+    await cli.import_file("beaches", "id,lat,lng\nbondi-beach,-35.13,150.72")
+    assert await cli.fetch_rows("SELECT area, state FROM beaches") == [("Booderee", "JBT")]
+
+
+async def test_service_position_replaces_the_area_of_open_data(cli, rows):
+    await rows.add_place("waverley")
+    await rows.add_beach("osm-way-1", name="Bondi", area="Bronte", lat=-33.91, origin="open_data")
+    await cli.import_file("beaches", BONDI_CSV)
+    assert await cli.fetch_rows("SELECT area FROM beaches") == [("Waverley",)]
+
+
+async def test_stored_beach_cannot_move_out_to_sea(cli, rows):
+    await rows.add_beach()
+    output = await cli.import_file("beaches", "id,lat,lng\nbondi-beach,-33.9,161.2", exit_code=1)
+    assert "line 2, column lat: the position is outside" in output
+
+
+async def test_cleared_values_are_counted(cli, rows):
+    await rows.add_beach(hazard_rating=3, standing_hazards=["rips"])
+    content = "id,hazard_rating,standing_hazards,summary\nbondi-beach,,,"
+    assert "2 stored values cleared" in await cli.import_file("beaches", content, "--dry-run")
+
+
+async def test_new_id_that_overwrites_a_service_beach_is_named(cli, rows, caplog):
+    await rows.add_beach("bondi", name="Bondi")
+    await cli.import_file("beaches", BONDI_CSV, "--dry-run")
+    assert "bondi-beach overwrites bondi (Bondi)" in caplog.text
+
+
+async def test_second_row_of_one_beach_is_counted_as_skipped(cli, rows):
+    await rows.add_beach()
+    await rows.add_alias("old-bondi")
+    output = await cli.import_file("beaches", "id,hazard_rating\nbondi-beach,7\nold-bondi,3")
+    assert "1 rows skipped" in output
+
+
+async def test_import_leaves_no_pending_search_index_entries(cli):
+    await cli.import_file("beaches", BONDI_CSV)
+    assert await cli.fetch_rows("SELECT gin_clean_pending_list('ix_beaches_search_name')") == [(0,)]

@@ -83,3 +83,10 @@ async def test_force_merges_a_distant_pair(cli, rows):
     await rows.add_beach("distant", lat=-35.0)
     result = await cli.run_command("merge-beaches", "kept", "distant", "--force")
     assert "Committed" in result.output
+
+
+async def test_overlapping_session_of_the_duplicate_is_dropped(cli, rows):
+    await rows.add_session("kept", starts_at=NOW)
+    await rows.add_session("duplicate", starts_at=NOW + timedelta(minutes=30))
+    await merge_pair(cli)
+    assert await cli.fetch_rows("SELECT starts_at FROM patrol_sessions") == [(NOW,)]

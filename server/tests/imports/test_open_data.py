@@ -124,3 +124,12 @@ async def test_geonames_leaves_out_abandoned_towns_and_regions_named_after_a_tow
 )
 async def test_invalid_file_is_refused_with_its_cause(cli, importer, content, expected_message):
     assert expected_message in await cli.import_file(importer, content, exit_code=1)
+
+
+async def test_import_does_not_restore_the_name_of_a_merged_duplicate(cli):
+    export = build_osm_export(("Bongin Bongin", -33.678, 151.315))
+    await cli.import_file("osm", export)
+    await cli.import_file("geonames", build_geonames_zip(("BCH", "Mona Vale", -33.68, 151.314)))
+    await cli.run_command("merge-beaches", "geonames-1", "osm-way-1")
+    await cli.import_file("osm", export)
+    assert await cli.fetch_rows("SELECT name FROM beaches") == [("Mona Vale",)]

@@ -94,8 +94,6 @@ async def test_alias_names_its_beach(cli, rows):
         ("bondi-beach,lifeguards,,9:00,17:00", "column start: needs a date"),
         ("bondi-beach,lifeguards,1/18/2027,9:00,17:00", "column date: expected a date"),
         ("bondi-beach,lifeguards,17/1/2027,9:00,12:00", "column start: another session"),
-        ("bondi-beach,lifeguards,4/4/2027,2:30,9:00", "column start: a clock change"),
-        ("bondi-beach,lifeguards,3/10/2027,2:30,9:00", "column start: a clock change"),
         ("bondi-beach,lifeguards,18/1/2027,19/1/2027 9:00,17:00", "column start: the start is on"),
         ("bondi-beach,lifeguards,18/1/2027,9:00,20/1/2027 9:00", "column end: a session lasts"),
         ("bondi-beach,lifeguards,,1/1/0001 9:00,17:00", "column start: year must be"),
@@ -107,11 +105,34 @@ async def test_one_bad_row_stops_every_write(cli, bad_row, expected_message):
     assert await list_utc_starts(cli) == []
 
 
+@pytest.mark.parametrize("clock_change_date", ["4/4/2027", "3/10/2027"])
+async def test_skipped_or_repeated_local_time_is_refused(cli, clock_change_date):
+    content = f"{HEADER}bondi-beach,lifeguards,{clock_change_date},2:30,9:00"
+    output = await cli.import_file("patrols", content, exit_code=1)
+    assert "line 2, column start: a clock change" in output
+
+
 async def test_session_outside_the_given_range_is_refused(cli):
     output = await cli.import_file("patrols", WEEKEND, "--from", "2027-01-16", exit_code=1)
     assert "line 2, column start: the local date 2027-01-15 is outside" in output
 
 
-async def test_mistyped_year_does_not_cancel_the_sessions_between(cli):
-    content = WEEKEND + "bondi-beach,lifeguards,18/1/2072,9:00,17:00"
-    assert "must cover 1 to" in await cli.import_file("patrols", content, exit_code=1)
+@pytest.mark.parametrize("distant_date", ["18/1/2028", "20/2/2027"])
+async def test_distant_row_does_not_cancel_the_sessions_between(cli, distant_date):
+    content = f"{WEEKEND}bondi-beach,lifeguards,{distant_date},9:00,17:00"
+    output = await cli.import_file("patrols", content, exit_code=1)
+    assert "line 5, column date: this beach and provider have no row between 2027-01-17" in output
+
+
+async def test_given_range_admits_a_long_gap(cli):
+    content = WEEKEND + "bondi-beach,lifeguards,20/2/2027,9:00,17:00"
+    await cli.import_file("patrols", content, "--from", "1/1/2027", "--to", "28/2/2027")
+    assert await list_local_days(cli) == [15, 16, 17, 20]
+
+
+async def test_roster_of_another_beach_keeps_the_sessions(cli, rows):
+    await rows.add_beach("manly-beach")
+    await cli.import_file("patrols", WEEKEND)
+    content = HEADER + "manly-beach,lifeguards,16/1/2027,,"
+    await cli.import_file("patrols", content, "--from", "1/1/2027", "--to", "31/1/2027")
+    assert await list_local_days(cli) == [15, 16, 17]

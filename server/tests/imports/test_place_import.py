@@ -34,3 +34,10 @@ async def test_repeat_changes_nothing(cli, rows):
 async def test_repeated_id_is_refused(cli):
     content = HEADER + "a,Lorne,town,-38.54,143.98\n" * 2
     assert "line 3, column id" in await cli.import_file("places", content, exit_code=1)
+
+
+async def test_region_does_not_replace_a_town_of_its_name(cli, rows):
+    await rows.add_place("kiama", lat=-34.67, lng=150.85)
+    await cli.import_file("places", HEADER + "lga-1,Kiama,region,-34.69,150.75")
+    query = "SELECT id, kind FROM places ORDER BY id"
+    assert await cli.fetch_rows(query) == [("kiama", "town"), ("lga-1", "region")]

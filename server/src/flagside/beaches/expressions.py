@@ -13,6 +13,7 @@ from flagside.patrols.expressions import (
     build_overlap_filter,
     build_sessions_json,
 )
+from flagside.patrols.roster_coverage import ROSTER_END_DATE
 from flagside.sql import NOW, Expression, build_hours_interval, build_json_object
 
 LIST_SESSION_HOURS = 48
@@ -45,7 +46,7 @@ def build_list_item_json(
         lng=Beach.lng,
         timezone=Beach.timezone,
         hazardRating=Beach.hazard_rating,
-        rosterEndDate=Beach.roster_end_date,
+        rosterEndDate=ROSTER_END_DATE,
         patrolSource=Beach.patrol_source,
         patrolSessions=build_sessions_json(session_filter),
         nextPatrolSession=NEXT_SESSION_JSON,

@@ -7,15 +7,13 @@ from dataclasses import dataclass
 from itertools import product
 
 from flagside.beaches.name_keys import build_name_keys
-
-EARTH_RADIUS_KM = 6371.0088
+from flagside.geometry import compute_distance_km
 
 PIECE_RADIUS_KM = 2.5
-SIMILAR_NAME_RADIUS_KM = 1.5
 
 # Each cell is wider than the largest radius of its kind at every Australian latitude.
 EQUAL_NAME_CELL_DEG = 0.2
-SIMILAR_NAME_CELL_DEG = 0.02
+SIMILAR_NAME_CELL_DEG = 0.03
 
 
 @dataclass(frozen=True, slots=True)
@@ -116,29 +114,19 @@ class BeachIndex:
 
     def find_matches(self, record: NamedPoint) -> Iterator[Match]:
         keys = build_name_keys(record.name)
+        position = (record.lat, record.lng)
         namesakes = self._equal_name_grid.find_neighbours([keys.primary], record)
         for beach in namesakes:
-            distance_km = compute_distance_km(record, beach)
+            distance_km = compute_distance_km(position, (beach.lat, beach.lng))
             # The service lists the patrolled sections of a long beach under separate ids.
-            are_both_published = record.is_published and beach.is_published
-            if distance_km <= (PIECE_RADIUS_KM if are_both_published else keys.radius_km):
+            is_section = (
+                record.is_published and beach.is_published and distance_km > PIECE_RADIUS_KM
+            )
+            if distance_km <= keys.radius_km and not is_section:
                 yield Match(False, distance_km, beach.id)
 
         neighbours = self._similar_name_grid.find_neighbours(keys.list_similarity_keys(), record)
         for beach in neighbours - namesakes:
-            distance_km = compute_distance_km(record, beach)
-            if distance_km <= SIMILAR_NAME_RADIUS_KM and keys.is_similar(
-                build_name_keys(beach.name)
-            ):
+            distance_km = compute_distance_km(position, (beach.lat, beach.lng))
+            if keys.is_similar(build_name_keys(beach.name), distance_km):
                 yield Match(True, distance_km, beach.id)
-
-
-def compute_distance_km(first: NamedPoint, second: NamedPoint) -> float:
-    """Return the great-circle distance by the haversine formula."""
-    first_lat, second_lat = math.radians(first.lat), math.radians(second.lat)
-    lng_difference = math.radians(second.lng - first.lng)
-    haversine = (
-        math.sin((second_lat - first_lat) / 2) ** 2
-        + math.cos(first_lat) * math.cos(second_lat) * math.sin(lng_difference / 2) ** 2
-    )
-    return 2 * EARTH_RADIUS_KM * math.asin(math.sqrt(haversine))

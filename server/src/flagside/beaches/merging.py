@@ -8,19 +8,19 @@ from sqlalchemy.ext.asyncio import AsyncConnection
 from sqlalchemy.orm import aliased
 
 from flagside.beaches.aliases import add_aliases
-from flagside.beaches.matching import NamedPoint, compute_distance_km
 from flagside.beaches.models import Beach, BeachAlias, BeachOrigin
 from flagside.beaches.profile_repository import (
     PROFILE_COLUMN_NAMES,
-    Row,
-    lock_catalogue,
     upsert_profile_rows,
 )
 from flagside.beaches.profile_schemas import remove_duplicates
 from flagside.beaches.repository import resolve_beach_id
+from flagside.catalogue import Row, lock_catalogue
 from flagside.errors import DomainError
+from flagside.geometry import compute_distance_km
 from flagside.hazards.models import HazardReport
 from flagside.patrols.models import PatrolSession
+from flagside.patrols.roster_coverage import RosterCoverage
 
 MAX_MERGE_DISTANCE_KM = 25
 
@@ -46,7 +46,6 @@ OPTIONAL_COLUMN_GROUPS = (
 
 @dataclass(frozen=True)
 class MergeResult:
-    beach_id: str
     distance_km: float
     session_count: int
     report_count: int
@@ -68,9 +67,7 @@ async def merge_beaches(
     kept, duplicate = [await _lock_beach(connection, key) for key in (kept_id, duplicate_id)]
     if kept["id"] == duplicate["id"]:
         raise DomainError(f"{kept_id!r} and {duplicate_id!r} are already one beach")
-    distance_km = compute_distance_km(
-        *(NamedPoint(row["id"], row["name"], row["lat"], row["lng"]) for row in (kept, duplicate))
-    )
+    distance_km = compute_distance_km(*((row["lat"], row["lng"]) for row in (kept, duplicate)))
     if distance_km > MAX_MERGE_DISTANCE_KM and not allows_any_distance:
         raise DomainError(
             f"The beaches are {distance_km:.0f} km apart; merging over "
@@ -79,15 +76,11 @@ async def merge_beaches(
 
     await upsert_profile_rows(connection, [_combine_rows(kept, duplicate)], now)
     session_count = await _move_sessions(connection, kept["id"], duplicate["id"])
-    reports, _aliases = [
-        await connection.execute(
-            update(model).where(model.beach_id == duplicate["id"]).values(beach_id=kept["id"])
-        )
-        for model in (HazardReport, BeachAlias)
-    ]
+    report_count = await _move_rows(connection, HazardReport, kept["id"], duplicate["id"])
+    await _move_rows(connection, BeachAlias, kept["id"], duplicate["id"])
     await connection.execute(delete(Beach).where(Beach.id == duplicate["id"]))
     await add_aliases(connection, {duplicate["id"]: kept["id"]})
-    return MergeResult(kept["id"], distance_km, session_count, reports.rowcount)
+    return MergeResult(distance_km, session_count, report_count)
 
 
 async def _lock_beach(connection: AsyncConnection, beach_id: str) -> Row:
@@ -107,21 +100,39 @@ def _combine_rows(kept: Row, duplicate: Row) -> Row:
         row = primary if any(primary[name] is not None for name in names) else secondary
         values |= {name: row[name] for name in names}
     hazards = primary["standing_hazards"] + secondary["standing_hazards"]
-    end_dates = filter(None, (kept["roster_end_date"], duplicate["roster_end_date"]))
+    kept_coverage, duplicate_coverage = (
+        RosterCoverage(row["roster_end_date"], frozenset(row["roster_gap_dates"]))
+        for row in (kept, duplicate)
+    )
+    coverage = kept_coverage.merge_coverage(duplicate_coverage)
     return values | {
         "id": kept["id"],
+        # Otherwise the next open-data import could restore the duplicate's name and position.
+        "origin": BeachOrigin.SERVICE,
         "standing_hazards": remove_duplicates(hazards),
-        "roster_end_date": max(end_dates, default=None),
+        "roster_end_date": coverage.end_date,
+        "roster_gap_dates": sorted(coverage.gap_dates),
     }
 
 
+async def _move_rows(
+    connection: AsyncConnection,
+    model: type[HazardReport | BeachAlias],
+    kept_id: str,
+    duplicate_id: str,
+) -> int:
+    statement = update(model).where(model.beach_id == duplicate_id).values(beach_id=kept_id)
+    return (await connection.execute(statement)).rowcount
+
+
 async def _move_sessions(connection: AsyncConnection, kept_id: str, duplicate_id: str) -> int:
-    """Move each session, unless `kept_id` has one with the same provider and start."""
+    """Move each session, unless `kept_id` has an overlapping one of the same provider."""
     other = aliased(PatrolSession)
     is_repeated = exists().where(
         other.beach_id == kept_id,
         other.provider == PatrolSession.provider,
-        other.starts_at == PatrolSession.starts_at,
+        other.starts_at < PatrolSession.ends_at,
+        other.ends_at > PatrolSession.starts_at,
     )
     result = await connection.execute(
         update(PatrolSession)

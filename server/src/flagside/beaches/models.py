@@ -1,7 +1,8 @@
 from datetime import date, datetime
 from enum import StrEnum
 
-from sqlalchemy import CheckConstraint, ForeignKey, Index, SmallInteger, func, text
+from sqlalchemy import CheckConstraint, Date, ForeignKey, Index, SmallInteger, func, text
+from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import Mapped, mapped_column
 
 from flagside.database import Base, PositionMixin
@@ -58,6 +59,8 @@ class Beach(PositionMixin, Base):
     image_url: Mapped[str | None]
     # The last local date that the roster covers. It is set for every beach that has sessions.
     roster_end_date: Mapped[date | None]
+    # The dates before `roster_end_date` that no roster has covered.
+    roster_gap_dates: Mapped[list[date]] = mapped_column(ARRAY(Date), server_default="{}")
     patrol_source: Mapped[str | None]
     tide_station_id: Mapped[str | None]
     tide_station_override: Mapped[str | None]
@@ -65,7 +68,7 @@ class Beach(PositionMixin, Base):
 
 
 class BeachAlias(Base):
-    """Another id of a beach: a merged beach's, or a source's such as `osm:way/1`."""
+    """Another id of a beach: a merged beach's, or a source's such as `osm-way-1`."""
 
     __tablename__ = "beach_aliases"
 

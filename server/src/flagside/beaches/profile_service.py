@@ -1,8 +1,9 @@
 """Writes beach profiles, for the importers and the publishing API."""
 
+import logging
 from collections import Counter
-from collections.abc import Mapping, Sequence
-from dataclasses import dataclass
+from collections.abc import Iterable, Mapping, Sequence
+from dataclasses import dataclass, field
 from datetime import datetime
 
 from sqlalchemy import select
@@ -10,31 +11,36 @@ from sqlalchemy.ext.asyncio import AsyncConnection
 
 from flagside.beaches import profile_repository as repository
 from flagside.beaches.aliases import add_aliases, list_aliases, resolve_beach_ids
+from flagside.beaches.areas import derive_areas
 from flagside.beaches.matching import NamedPoint, match_beaches
 from flagside.beaches.models import Beach, BeachOrigin
-from flagside.beaches.profile_repository import Row
+from flagside.beaches.profile_rows import build_profile_row, count_cleared_values
 from flagside.beaches.profile_schemas import BeachProfile
-from flagside.beaches.territory import OUTSIDE_COVERAGE_MESSAGE, STATE_BY_TIMEZONE, find_timezone
+from flagside.beaches.territory import OUTSIDE_COVERAGE_MESSAGE, find_timezone
 from flagside.beaches.write_errors import InvalidRecordsError, RecordError
-from flagside.tides.assignment import select_default_station_id
+from flagside.catalogue import Row, lock_catalogue
 
+logger = logging.getLogger(__name__)
+
+# Bounds the stored and new rows that are in memory at once.
+BATCH_SIZE = 5000
 NEW_BEACH_FIELD_NAMES = ("name", "lat", "lng")
-DERIVED_FIELD_NAMES = ("area", "state", "timezone")
 # OpenStreetMap's positions are preferred, because GeoNames rounds many to an arc minute.
 OSM_ID_PREFIX = "osm-"
 
 
-@dataclass(frozen=True)
+@dataclass
 class ProfileWriteResult:
-    # These three count beaches.
-    created_count: int
-    updated_count: int
-    unchanged_count: int
-    # The profiles whose new id became an alias of another beach.
-    matched_count: int
     # The stored beach id for each profile id.
     beach_ids: dict[str, str]
-    changed_ids: list[str]
+    # The part of `beach_ids` that this call matched by name.
+    new_aliases: dict[str, str]
+    # The beaches that were created or updated.
+    changed_ids: list[str] = field(default_factory=list)
+    created_count: int = 0
+    cleared_value_count: int = 0
+    # The stored name of each service beach that a newly matched id has changed, by that id.
+    overwritten_names: dict[str, str] = field(default_factory=dict)
 
 
 async def upsert_beach_profiles(
@@ -48,45 +54,33 @@ async def upsert_beach_profiles(
 
     Raises InvalidRecordsError before any write. The caller commits.
     """
-    await repository.lock_catalogue(connection)
+    await lock_catalogue(connection)
     known_ids = await resolve_beach_ids(connection, (profile.id for profile in profiles))
     _validate_profiles(profiles, known_ids)
     beach_ids = await _match_profiles(connection, profiles, known_ids, origin)
-    stored_rows = await repository.get_profile_rows(connection, set(beach_ids.values()))
-
-    writer_ids = await _select_writer_ids(connection, beach_ids, stored_rows, origin)
-    rows = [
-        _build_row(beach_ids[profile.id], profile, stored_rows.get(beach_ids[profile.id]), origin)
-        for profile in profiles
-        if profile.id in writer_ids
-    ]
-    await _fill_areas(connection, [row for row in rows if row["area"] is None])
-    changed_rows = [row for row in rows if row != stored_rows.get(row["id"])]
-    await repository.upsert_profile_rows(connection, changed_rows, now)
-
     new_aliases = {
         profile_id: beach_id
         for profile_id, beach_id in beach_ids.items()
         if profile_id != beach_id and profile_id not in known_ids
     }
-    await add_aliases(connection, new_aliases)
+    writer_ids = await _select_writer_ids(connection, beach_ids, origin)
+    writers = [profile for profile in profiles if profile.id in writer_ids]
 
-    updated_count = sum(row["id"] in stored_rows for row in changed_rows)
-    return ProfileWriteResult(
-        created_count=len(changed_rows) - updated_count,
-        updated_count=updated_count,
-        unchanged_count=len(stored_rows) - updated_count,
-        matched_count=len(new_aliases),
-        beach_ids=beach_ids,
-        changed_ids=[row["id"] for row in changed_rows],
-    )
+    result = ProfileWriteResult(beach_ids, new_aliases)
+    for start in range(0, len(writers), BATCH_SIZE):
+        batch = writers[start : start + BATCH_SIZE]
+        await _write_batch(connection, batch, origin, now, result)
+        if len(writers) > BATCH_SIZE:
+            logger.info("Processed %d of %d beaches", start + len(batch), len(writers))
+    await add_aliases(connection, new_aliases)
+    return result
 
 
 async def refresh_derived_areas(connection: AsyncConnection, *, now: datetime) -> int:
     """Derive the area of each open-data beach again, and return how many changed."""
     ids = await connection.scalars(select(Beach.id).where(Beach.origin == BeachOrigin.OPEN_DATA))
     rows = list((await repository.get_profile_rows(connection, ids)).values())
-    areas = await repository.derive_areas(connection, rows)
+    areas = await derive_areas(connection, rows)
     changed_rows = [
         row | {"area": area} for row, area in zip(rows, areas, strict=True) if area != row["area"]
     ]
@@ -100,12 +94,10 @@ def _validate_profiles(profiles: Sequence[BeachProfile], known_ids: Mapping[str,
     for index, profile in enumerate(profiles):
         if id_counts[profile.id] > 1:
             errors.append(RecordError(index, "id", f"{profile.id!r} appears more than once"))
-        if profile.id in known_ids:
-            continue
         errors += [
             RecordError(index, name, f"required, because beach {profile.id!r} is new")
             for name in NEW_BEACH_FIELD_NAMES
-            if getattr(profile, name) is None
+            if getattr(profile, name) is None and profile.id not in known_ids
         ]
         lat, lng = profile.lat, profile.lng
         if lat and lng and not profile.timezone and not find_timezone(lat, lng):
@@ -130,19 +122,14 @@ async def _match_profiles(
 
 
 async def _select_writer_ids(
-    connection: AsyncConnection,
-    beach_ids: Mapping[str, str],
-    stored_rows: Mapping[str, Row],
-    origin: BeachOrigin,
+    connection: AsyncConnection, beach_ids: Mapping[str, str], origin: BeachOrigin
 ) -> set[str]:
     """Select at most one profile id to write each beach, the same one on every run."""
     candidates = dict(beach_ids)
     if origin == BeachOrigin.OPEN_DATA:
         # Ids that other files gave a beach compete too, so that no two files take turns.
-        candidates |= await list_aliases(connection, stored_rows)
-        candidates |= {beach_id: beach_id for beach_id in stored_rows}
-        service_ids = {key for key, row in stored_rows.items() if row["origin"] != origin}
-        candidates = {key: value for key, value in candidates.items() if value not in service_ids}
+        candidates |= await list_aliases(connection, beach_ids.values())
+        candidates |= {beach_id: beach_id for beach_id in beach_ids.values()}
 
     def get_priority(source_id: str) -> tuple[bool, bool, str]:
         is_preferred = origin == BeachOrigin.OPEN_DATA and source_id.startswith(OSM_ID_PREFIX)
@@ -153,27 +140,40 @@ async def _select_writer_ids(
     return set(writers.values())
 
 
-def _build_row(
-    beach_id: str, profile: BeachProfile, stored_row: Row | None, origin: BeachOrigin
-) -> Row:
-    row: Row = dict.fromkeys(repository.PROFILE_COLUMN_NAMES)
-    # Open data has only a name and a position, so everything else is derived again.
-    if stored_row is not None and origin == BeachOrigin.SERVICE:
-        row |= stored_row
-    for name in profile.model_fields_set:
-        value = getattr(profile, name)
-        if value is not None or name not in DERIVED_FIELD_NAMES:
-            row[name] = value
-    row["timezone"] = row["timezone"] or find_timezone(row["lat"], row["lng"])
-    row["state"] = row["state"] or STATE_BY_TIMEZONE[row["timezone"]]
-    return row | {
-        "id": beach_id,
-        "origin": origin,
-        "standing_hazards": row["standing_hazards"] or [],
-        "tide_station_id": select_default_station_id(row["lat"], row["lng"]),
-    }
+async def _write_batch(
+    connection: AsyncConnection,
+    profiles: Sequence[BeachProfile],
+    origin: BeachOrigin,
+    now: datetime,
+    result: ProfileWriteResult,
+) -> None:
+    """Write the beaches that `profiles` change, and add them to `result`."""
+    beach_ids = [result.beach_ids[profile.id] for profile in profiles]
+    stored_rows = await repository.get_profile_rows(connection, beach_ids)
+    rows = [
+        build_profile_row(beach_id, profile, stored_rows.get(beach_id), origin)
+        for beach_id, profile in zip(beach_ids, profiles, strict=True)
+    ]
+    await _fill_missing_areas(connection, rows)
+
+    changed_rows = []
+    for profile, row in zip(profiles, rows, strict=True):
+        stored_row = stored_rows.get(row["id"])
+        if row == stored_row:
+            continue
+        changed_rows.append(row)
+        result.changed_ids.append(row["id"])
+        if stored_row is None:
+            result.created_count += 1
+        elif stored_row["origin"] == BeachOrigin.SERVICE:
+            result.cleared_value_count += count_cleared_values(stored_row, row)
+            if profile.id in result.new_aliases:
+                result.overwritten_names[profile.id] = stored_row["name"]
+    await repository.upsert_profile_rows(connection, changed_rows, now)
 
 
-async def _fill_areas(connection: AsyncConnection, rows: Sequence[Row]) -> None:
-    for row, area in zip(rows, await repository.derive_areas(connection, rows), strict=True):
+async def _fill_missing_areas(connection: AsyncConnection, rows: Iterable[Row]) -> None:
+    incomplete_rows = [row for row in rows if row["area"] is None]
+    areas = await derive_areas(connection, incomplete_rows)
+    for row, area in zip(incomplete_rows, areas, strict=True):
         row["area"] = area

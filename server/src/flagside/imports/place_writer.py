@@ -7,10 +7,10 @@ from dataclasses import dataclass
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncConnection
 
-from flagside.beaches.matching import NamedPoint, compute_distance_km
-from flagside.beaches.profile_repository import Row, lock_catalogue, upsert_rows
 from flagside.beaches.territory import OUTSIDE_COVERAGE_MESSAGE, STATE_BY_TIMEZONE, find_timezone
 from flagside.beaches.write_errors import InvalidRecordsError, RecordError
+from flagside.catalogue import Row, lock_catalogue, upsert_rows
+from flagside.geometry import compute_distance_km
 from flagside.imports.csv_formats import PlaceRecord
 from flagside.imports.inland import classify_inland
 from flagside.places.models import Place, PlaceKind
@@ -39,25 +39,27 @@ class PlaceIndex:
         self._rows_by_name[_build_name_key(row["name"])].append(row)
 
     def pop_namesake(self, record: PlaceRecord) -> Row | None:
-        row = self.find_namesake(record)
-        if row is not None:
-            self._rows_by_name[_build_name_key(record.name)].remove(row)
-        return row
+        """Remove and return the nearest namesake. A region and a town never replace each other."""
+        is_region = record.kind == PlaceKind.REGION
+        for row in self.list_namesakes(record):
+            if (row["kind"] == PlaceKind.REGION) == is_region:
+                self._rows_by_name[_build_name_key(record.name)].remove(row)
+                return row
+        return None
 
-    def find_namesake(self, record: PlaceRecord) -> Row | None:
-        """Return the nearest row in range that has the record's name and state."""
-        point = NamedPoint(record.id, record.name, record.lat, record.lng)
+    def list_namesakes(self, record: PlaceRecord) -> list[Row]:
+        """List the rows in range that have the record's name and state, nearest first."""
         radius_km = REGION_RADIUS_KM if record.kind == PlaceKind.REGION else TOWN_RADIUS_KM
 
         def get_distance_km(row: Row) -> float:
-            return compute_distance_km(point, NamedPoint(row["id"], "", row["lat"], row["lng"]))
+            return compute_distance_km((record.lat, record.lng), (row["lat"], row["lng"]))
 
         namesakes = (
             row
             for row in self._rows_by_name.get(_build_name_key(record.name), ())
             if record.state in (None, row["state"]) and get_distance_km(row) <= radius_km
         )
-        return min(namesakes, key=lambda row: (get_distance_km(row), row["id"]), default=None)
+        return sorted(namesakes, key=lambda row: (get_distance_km(row), row["id"]))
 
 
 async def upsert_places(
@@ -92,7 +94,7 @@ async def add_missing_places(
     for record in sorted(
         records, key=lambda item: (item.kind == PlaceKind.REGION, -(item.population or 0), item.id)
     ):
-        if record.id not in stored_rows and index.find_namesake(record) is None:
+        if record.id not in stored_rows and not index.list_namesakes(record):
             new_rows.append(_build_row(record, None))
             index.add_row(new_rows[-1])
     await _fill_coastal_flags(connection, new_rows)

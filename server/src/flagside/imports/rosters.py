@@ -3,6 +3,7 @@
 from collections.abc import Mapping
 from dataclasses import dataclass, field
 from datetime import date, datetime, time
+from itertools import pairwise
 from zoneinfo import ZoneInfo
 
 from pydantic import ValidationError
@@ -12,6 +13,9 @@ from flagside.imports.csv_records import CsvRecords, describe_validation_error
 from flagside.imports.errors import InvalidRowsError, RowError
 from flagside.patrols.models import PatrolProvider
 from flagside.patrols.roster_schemas import PatrolRoster, RosterSession
+
+# Admits a weekend roster with one weekend off.
+MAX_IMPLIED_GAP_DAY_COUNT = 14
 
 
 @dataclass(frozen=True)
@@ -27,14 +31,14 @@ class RosterOptions:
 class RosterRows:
     first_line_number: int
     source: str | None = None
-    dates: set[date] = field(default_factory=set)
+    line_numbers_by_date: dict[date, int] = field(default_factory=dict)
     sessions: list[RosterSession] = field(default_factory=list)
     session_line_numbers: list[int] = field(default_factory=list)
 
     def add_row(self, line_number: int, row: PatrolRow, zone: ZoneInfo) -> None:
         self.source = self.source or row.source
         if row.start is None and row.end is None and row.date is not None:
-            self.dates.add(row.date)
+            self.line_numbers_by_date.setdefault(row.date, line_number)
             return
         start = _combine_with_date(row.start, row.date, line_number, "start")
         start_date = (start.astimezone(zone) if start.tzinfo else start).date()
@@ -42,9 +46,23 @@ class RosterRows:
             cause = f"the start is on {start_date} at the beach, but the date is {row.date}"
             raise InvalidRowsError([RowError(line_number, "start", cause)])
         end = _combine_with_date(row.end, start_date, line_number, "end")
-        self.dates.add(start_date)
+        self.line_numbers_by_date.setdefault(start_date, line_number)
         self.sessions.append(RosterSession(start=start, end=end))
         self.session_line_numbers.append(line_number)
+
+    def list_gap_errors(self) -> list[RowError]:
+        """A long gap suggests separate corrections or a mistyped date, not a cancellation."""
+        return [
+            RowError(
+                self.line_numbers_by_date[day],
+                "date",
+                f"this beach and provider have no row between {previous_day} and {day}. "
+                "Check the date (day first), or pass --from and --to to publish that "
+                "there is no patrol between them",
+            )
+            for previous_day, day in pairwise(sorted(self.line_numbers_by_date))
+            if (day - previous_day).days > MAX_IMPLIED_GAP_DAY_COUNT
+        ]
 
     def get_line_number(self, session_index: int | None) -> int:
         if session_index is None:
@@ -72,6 +90,8 @@ def build_rosters(
         RowError(line_number, "beach_id", f"no beach has the id {beach_id!r}")
         for beach_id, line_number in unknown_ids.items()
     ]
+    if not errors and not (options.start_date and options.end_date):
+        errors = [error for rows in groups.values() for error in rows.list_gap_errors()]
     if errors:
         raise InvalidRowsError(errors)
     return [(_build_roster(*key, rows, options), rows) for key, rows in groups.items()]
@@ -84,8 +104,8 @@ def _build_roster(
         return PatrolRoster(
             beach_id=beach_id,
             provider=provider,
-            start_date=options.start_date or min(rows.dates),
-            end_date=options.end_date or max(rows.dates),
+            start_date=options.start_date or min(rows.line_numbers_by_date),
+            end_date=options.end_date or max(rows.line_numbers_by_date),
             source=rows.source or options.source,
             sessions=rows.sessions,
         )

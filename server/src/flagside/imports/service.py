@@ -1,5 +1,6 @@
 """The importers. Each writes one file's records through `connection` and returns its counts."""
 
+import logging
 from collections.abc import Callable, Iterator
 from contextlib import contextmanager
 from datetime import datetime
@@ -25,6 +26,8 @@ from flagside.imports.rosters import RosterOptions, build_rosters
 from flagside.patrols.roster_repository import get_roster_states
 from flagside.patrols.roster_service import replace_patrol_rosters
 
+logger = logging.getLogger(__name__)
+
 # Each count by its label in the command's output.
 Counts = dict[str, int]
 
@@ -33,7 +36,16 @@ async def import_beaches(
     connection: AsyncConnection, file: CsvRecords[BeachProfile], now: datetime
 ) -> Counts:
     with _locate_errors(lambda error: file.line_numbers[error.record_index]):
-        return _count_beaches(await upsert_beach_profiles(connection, file.records, now=now))
+        result = await upsert_beach_profiles(connection, file.records, now=now)
+    for profile_id, stored_name in result.overwritten_names.items():
+        beach_id = result.beach_ids[profile_id]
+        logger.warning("New id %s overwrites %s (%s)", profile_id, beach_id, stored_name)
+    return _count_beaches(result) | {
+        "stored values cleared": result.cleared_value_count,
+        "rows skipped, another row is the same beach": (
+            len(file.records) - len(set(result.beach_ids.values()))
+        ),
+    }
 
 
 async def import_places(
@@ -85,9 +97,9 @@ async def import_open_data(connection: AsyncConnection, data: OpenData, now: dat
 def _count_beaches(result: ProfileWriteResult) -> Counts:
     return {
         "beaches created": result.created_count,
-        "beaches updated": result.updated_count,
-        "beaches unchanged": result.unchanged_count,
-        "new ids matched to another beach by name": result.matched_count,
+        "beaches updated": len(result.changed_ids) - result.created_count,
+        "beaches unchanged": len(set(result.beach_ids.values())) - len(result.changed_ids),
+        "new ids matched to another beach by name": len(result.new_aliases),
     }
 
 

@@ -1,7 +1,7 @@
 """The SQL behind writes to patrol rosters."""
 
 from collections.abc import Collection, Iterable, Sequence
-from datetime import date, datetime
+from datetime import datetime
 from typing import NamedTuple
 
 from sqlalchemy import DateTime, Text, any_, bindparam, delete, func, insert, select, tuple_, update
@@ -11,7 +11,9 @@ from sqlalchemy.sql.selectable import TableValuedAlias
 
 from flagside.beaches.aliases import IDS
 from flagside.beaches.models import Beach
+from flagside.catalogue import flush_search_indexes
 from flagside.patrols.models import PatrolSession
+from flagside.patrols.roster_coverage import RosterCoverage
 
 
 class Period(NamedTuple):
@@ -25,7 +27,7 @@ class Period(NamedTuple):
 
 class RosterState(NamedTuple):
     timezone: str
-    end_date: date | None
+    coverage: RosterCoverage
     source: str | None
 
 
@@ -35,12 +37,15 @@ SESSION_COLUMNS = [PatrolSession.__table__.c[name] for name in Period._fields]
 async def get_roster_states(
     connection: AsyncConnection, beach_ids: Iterable[str]
 ) -> dict[str, RosterState]:
-    statement = select(Beach.id, Beach.timezone, Beach.roster_end_date, Beach.patrol_source)
+    statement = select(
+        Beach.id, Beach.timezone, Beach.roster_end_date, Beach.roster_gap_dates, Beach.patrol_source
+    )
     result = await connection.execute(
         statement.where(Beach.id == any_(IDS)), {"ids": list(beach_ids)}
     )
     return {
-        row.id: RosterState(row.timezone, row.roster_end_date, row.patrol_source) for row in result
+        beach_id: RosterState(timezone, RosterCoverage(end_date, frozenset(gap_dates)), source)
+        for beach_id, timezone, end_date, gap_dates, source in result
     }
 
 
@@ -48,12 +53,18 @@ async def update_roster_states(
     connection: AsyncConnection, states: dict[str, RosterState], now: datetime
 ) -> None:
     rows = [
-        {"beach_id": beach_id, "roster_end_date": state.end_date, "patrol_source": state.source}
+        {
+            "beach_id": beach_id,
+            "roster_end_date": state.coverage.end_date,
+            "roster_gap_dates": sorted(state.coverage.gap_dates),
+            "patrol_source": state.source,
+            "updated_at": now,
+        }
         for beach_id, state in states.items()
     ]
     if rows:
-        statement = update(Beach).where(Beach.id == bindparam("beach_id"))
-        await connection.execute(statement, [row | {"updated_at": now} for row in rows])
+        await connection.execute(update(Beach).where(Beach.id == bindparam("beach_id")), rows)
+        await flush_search_indexes(connection, Beach)
 
 
 async def list_sessions(connection: AsyncConnection, ranges: Sequence[Period]) -> set[Period]:

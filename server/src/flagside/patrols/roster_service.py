@@ -8,12 +8,12 @@ from zoneinfo import ZoneInfo
 from sqlalchemy.ext.asyncio import AsyncConnection
 
 from flagside.beaches.aliases import resolve_beach_ids
-from flagside.beaches.profile_repository import lock_catalogue
 from flagside.beaches.write_errors import InvalidRecordsError, RecordError
+from flagside.catalogue import lock_catalogue
 from flagside.patrols import roster_repository as repository
 from flagside.patrols.models import MAX_SESSION_HOURS
 from flagside.patrols.roster_repository import Period, RosterState
-from flagside.patrols.roster_schemas import PatrolRoster, RosterSession
+from flagside.patrols.roster_schemas import MAX_ROSTER_DAY_COUNT, PatrolRoster, RosterSession
 
 
 @dataclass(frozen=True)
@@ -41,16 +41,19 @@ async def replace_patrol_rosters(
     await lock_catalogue(connection)
     beach_ids = await resolve_beach_ids(connection, {roster.beach_id for roster in rosters})
     stored_states = await repository.get_roster_states(connection, beach_ids.values())
+    _validate_rosters(rosters, beach_ids, now)
     sessions = _build_sessions(rosters, beach_ids, stored_states)
 
     states = dict(stored_states)
     ranges = []
     for roster in rosters:
         beach_id = beach_ids[roster.beach_id]
-        timezone, end_date, source = states[beach_id]
-        end_date = max(roster.end_date, end_date or roster.end_date)
-        states[beach_id] = RosterState(timezone, end_date, roster.source or source)
-        ranges.append(_build_range(roster, beach_id, ZoneInfo(timezone)))
+        timezone, coverage, source = states[beach_id]
+        zone = ZoneInfo(timezone)
+        today = now.astimezone(zone).date()
+        coverage = coverage.add_range(roster.start_date, roster.end_date, today)
+        states[beach_id] = RosterState(timezone, coverage, roster.source or source)
+        ranges.append(_build_range(roster, beach_id, zone))
 
     stored_sessions = await repository.list_sessions(connection, ranges)
     added_sessions, removed_sessions = sessions - stored_sessions, stored_sessions - sessions
@@ -72,6 +75,21 @@ async def replace_patrol_rosters(
     )
 
 
+def _validate_rosters(
+    rosters: Sequence[PatrolRoster], beach_ids: Mapping[str, str], now: datetime
+) -> None:
+    errors = []
+    for index, roster in enumerate(rosters):
+        if roster.beach_id not in beach_ids:
+            message = f"no beach has the id {roster.beach_id!r}"
+            errors.append(RecordError(index, "beach_id", message))
+        if (roster.start_date - now.date()).days > MAX_ROSTER_DAY_COUNT:
+            message = f"{roster.start_date} is more than {MAX_ROSTER_DAY_COUNT} days from now"
+            errors.append(RecordError(index, "start_date", message))
+    if errors:
+        raise InvalidRecordsError(errors)
+
+
 def _build_range(roster: PatrolRoster, beach_id: str, zone: ZoneInfo) -> Period:
     starts_at = datetime.combine(roster.start_date, time.min, zone)
     ends_at = datetime.combine(roster.end_date + timedelta(days=1), time.min, zone)
@@ -86,11 +104,7 @@ def _build_sessions(
     ends_by_key: dict[tuple[str, str, datetime], datetime] = {}
     errors = []
     for roster_index, roster in enumerate(rosters):
-        beach_id = beach_ids.get(roster.beach_id)
-        if beach_id is None:
-            message = f"no beach has the id {roster.beach_id!r}"
-            errors.append(RecordError(roster_index, "beach_id", message))
-            continue
+        beach_id = beach_ids[roster.beach_id]
         zone = ZoneInfo(states[beach_id].timezone)
         for session_index, session in enumerate(roster.sessions):
             try:

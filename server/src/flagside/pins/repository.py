@@ -26,6 +26,7 @@ from flagside.hazards.expressions import IS_BEACH_CLOSED, IS_BEACH_REPORT, IS_RE
 from flagside.hazards.models import HazardReport
 from flagside.patrols.expressions import IS_BEACH_SESSION, build_overlap_filter
 from flagside.patrols.models import PatrolSession
+from flagside.patrols.roster_coverage import ROSTER_END_DATE
 from flagside.pins.schemas import BeachPins
 from flagside.pins.viewport import FULL_CIRCLE_DEG, Viewport
 from flagside.sql import (
@@ -70,7 +71,7 @@ def build_pin_json() -> ColumnElement[Any]:
         lng=Beach.lng,
         timezone=Beach.timezone,
         hazardRating=Beach.hazard_rating,
-        rosterEndDate=Beach.roster_end_date,
+        rosterEndDate=ROSTER_END_DATE,
         patrolSessions=sessions.correlate(Beach).scalar_subquery(),
         activeReports=reports.correlate(Beach).scalar_subquery(),
     )

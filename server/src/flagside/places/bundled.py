@@ -7,6 +7,7 @@ from pydantic import BaseModel
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncConnection
 
+from flagside.catalogue import flush_search_indexes
 from flagside.places.models import Place, PlaceKind
 from flagside.schemas import Latitude, Longitude
 from flagside.search.normalisation import normalise_name
@@ -44,4 +45,5 @@ async def load_bundled_places(connection: AsyncConnection) -> int:
         for place in read_bundled_places()
     ]
     await connection.execute(insert(Place).on_conflict_do_nothing(), rows)
+    await flush_search_indexes(connection, Place)
     return len(rows)

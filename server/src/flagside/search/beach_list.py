@@ -8,6 +8,7 @@ from sqlalchemy import (
     Select,
     Text,
     Time,
+    any_,
     bindparam,
     cast,
     false,
@@ -35,7 +36,11 @@ from flagside.timezones import build_timezones
 DATE = bindparam("date", type_=Date)
 IS_SESSION_ON_DATE = build_local_days_filter(DATE)
 IS_SESSION_AT_TIME = build_instant_filter(build_local_instant(DATE + bindparam("time", type_=Time)))
-IS_ROSTER_UNPUBLISHED = or_(Beach.roster_end_date.is_(None), Beach.roster_end_date < DATE)
+IS_ROSTER_UNPUBLISHED = or_(
+    Beach.roster_end_date.is_(None),
+    Beach.roster_end_date < DATE,
+    any_(Beach.roster_gap_dates) == DATE,
+)
 DATED_ITEM_JSON = build_list_item_json(or_(IS_LISTED_SESSION, IS_SESSION_ON_DATE))
 
 

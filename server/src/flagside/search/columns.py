@@ -24,11 +24,10 @@ def build_search_vector_column(words_sql: str) -> MappedColumn[Any]:
 
 
 def build_gin_index(table: str, column: str, operator_class: str = "gin_trgm_ops") -> Index:
-    # With fastupdate, every search after an import scans a pending list until the next vacuum.
+    """After a bulk write, `flush_search_indexes` must empty this index's pending list."""
     return Index(
         f"ix_{table}_{column}",
         column,
         postgresql_using="gin",
         postgresql_ops={column: operator_class},
-        postgresql_with={"fastupdate": "off"},
     )

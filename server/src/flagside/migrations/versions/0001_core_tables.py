@@ -49,7 +49,6 @@ def create_gin_index(table: str, column: str, operator_class: str = "gin_trgm_op
         [column],
         postgresql_using="gin",
         postgresql_ops={column: operator_class},
-        postgresql_with={"fastupdate": "off"},
     )
 
 
@@ -75,6 +74,7 @@ def create_beaches() -> None:
         sa.Column("summary_reviewed_on", sa.Date),
         sa.Column("image_url", sa.Text),
         sa.Column("roster_end_date", sa.Date),
+        sa.Column("roster_gap_dates", ARRAY(sa.Date), nullable=False, server_default="{}"),
         sa.Column("patrol_source", sa.Text),
         sa.Column("tide_station_id", sa.Text),
         sa.Column("tide_station_override", sa.Text),
