@@ -25,7 +25,7 @@ const MISSING_STATUSES = {
 
 interface Props extends Pick<
   BeachRowProps,
-  'accessibilityActions' | 'onAccessibilityAction'
+  'disabled' | 'accessibilityActions' | 'onAccessibilityAction'
 > {
   row: SavedRow;
 }
@@ -33,7 +33,7 @@ interface Props extends Pick<
 /** A saved beach with no recent status: it keeps its name and claims nothing. */
 const RowWithoutStatus = observer(function RowWithoutStatus({
   row: { savedBeach, isUnlisted },
-  ...accessibilityProps
+  ...touchableProps
 }: Props) {
   const navigation = useNavigation();
   const { isLoading } = useStores().saved.statuses.resource;
@@ -45,7 +45,7 @@ const RowWithoutStatus = observer(function RowWithoutStatus({
 
   return (
     <TouchableCard
-      {...accessibilityProps}
+      {...touchableProps}
       testID="beach-row"
       label={[name, area, status.title, marker?.description]
         .filter(Boolean)
@@ -71,17 +71,14 @@ const RowWithoutStatus = observer(function RowWithoutStatus({
   );
 });
 
-export function SavedBeachRow({
-  row,
-  ...accessibilityProps
-}: Props): JSX.Element {
+export function SavedBeachRow({ row, ...touchableProps }: Props): JSX.Element {
   const { savedBeach, snapshot } = row;
   if (snapshot === null) {
-    return <RowWithoutStatus {...accessibilityProps} row={row} />;
+    return <RowWithoutStatus {...touchableProps} row={row} />;
   }
   return (
     <BeachRow
-      {...accessibilityProps}
+      {...touchableProps}
       beach={snapshot.data}
       subtitle={formatArea(snapshot.data)}
       marker={savedBeach.followed ? FOLLOWED_MARKER : undefined}

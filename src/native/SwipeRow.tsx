@@ -5,7 +5,6 @@ import {
   GestureHandlerRootView,
   usePanGesture,
 } from 'react-native-gesture-handler';
-import { useReducedMotion } from '../hooks/useReducedMotion';
 import type { SwipeRowProps } from '../services/components/SwipeRowProps';
 
 /** A drag that first moves this far sideways is a swipe, and else a scroll. */
@@ -20,18 +19,21 @@ export function GestureRoot({ children }: PropsWithChildren): JSX.Element {
 }
 
 export function SwipeRow({
-  children,
+  renderRow,
   action,
   onSwipe,
 }: SwipeRowProps): JSX.Element {
   const [translateX] = useState(() => new Animated.Value(0));
   const [isMoving, setIsMoving] = useState(false);
   const { width } = useWindowDimensions();
-  const duration = useReducedMotion() ? 0 : SLIDE_DURATION_MS;
 
   const slideTo = (toValue: number): Promise<unknown> =>
     new Promise((resolve) => {
-      const config = { toValue, duration, useNativeDriver: true };
+      const config = {
+        toValue,
+        duration: SLIDE_DURATION_MS,
+        useNativeDriver: true,
+      };
       Animated.timing(translateX, config).start(resolve);
     });
 
@@ -58,17 +60,18 @@ export function SwipeRow({
 
   return (
     <GestureDetector gesture={pan} touchAction="pan-y">
-      <View collapsable={false}>
+      <View
+        collapsable={false}
+        onMoveShouldSetResponderCapture={() => isMoving}
+      >
         {isMoving && (
           <View aria-hidden style={StyleSheet.absoluteFill}>
             {action}
           </View>
         )}
         <Animated.View style={{ transform: [{ translateX }] }}>
-          {children}
+          {renderRow(isMoving)}
         </Animated.View>
-        {/* Covers the row, so that the end of a drag is not also a press. */}
-        {isMoving && <View style={StyleSheet.absoluteFill} />}
       </View>
     </GestureDetector>
   );

@@ -7,6 +7,10 @@ export function createAppLifecycle(
   return {
     subscribe(listener) {
       let wasForeground = appState.currentState !== 'background';
+      // iOS mounts the app for a background fetch without showing it.
+      if (!wasForeground) {
+        listener(false);
+      }
       const subscription = appState.addEventListener('change', (state) => {
         // iOS reports 'inactive' while a prompt covers the visible app.
         const isForeground = state !== 'background';

@@ -26,6 +26,8 @@ const logSchema = z.object({
 
 type AlertRecord = z.infer<typeof recordSchema>;
 type AlertLog = z.infer<typeof logSchema>;
+/** Mutates `log`. */
+type LogUpdate = (log: AlertLog) => Promise<void>;
 
 /**
  * The app and the background task each have a notifier, in one JavaScript
@@ -42,13 +44,15 @@ function getSharedQueue(push: PushService): TaskQueue {
 /** Shows each alert once, and withdraws it when it no longer applies. */
 export class AlertNotifier {
   private readonly entry: StoredValue<AlertLog>;
-  private readonly tasks: TaskQueue;
+  /** Includes requests, so that a response cannot undo a newer message. */
+  private readonly tasks = new TaskQueue();
+  private readonly logUpdates: TaskQueue;
   /** Takes precedence over `entry` after a failed write. */
   private unwrittenLog: AlertLog | null = null;
 
   constructor(private readonly services: AppServices) {
     this.entry = new StoredValue(services.storage, 'alerts/log', logSchema);
-    this.tasks = getSharedQueue(services.push);
+    this.logUpdates = getSharedQueue(services.push);
   }
 
   async readCheckedAtMs(): Promise<number | null> {
@@ -56,38 +60,46 @@ export class AlertNotifier {
   }
 
   show(alert: Alert): Promise<void> {
-    return this.updateLog((log) => this.showIfNew(log, alert));
+    return this.queueUpdate((log) => this.showIfNew(log, alert));
   }
 
   withdraw(key: string): Promise<void> {
-    return this.updateLog((log) =>
+    return this.queueUpdate((log) =>
       this.withdrawMatching(log, (record) => record.key === key),
     );
   }
 
   withdrawAll(): Promise<void> {
-    return this.updateLog((log) => this.withdrawMatching(log, () => true));
+    return this.queueUpdate((log) => this.withdrawMatching(log, () => true));
   }
 
-  /**
-   * Makes the notifications match the result of `fetchAlerts`. That runs in the
-   * queue, so that its response cannot undo a newer socket message.
-   */
+  /** Makes the notifications match the result of `fetchAlerts`. */
   reconcile(fetchAlerts: () => Promise<Alert[]>): Promise<void> {
-    return this.updateLog(async (log) => {
+    return this.tasks.run(async () => {
+      const previousCheckMs = await this.readCheckedAtMs();
       const alerts = await fetchAlerts();
-      const nowMs = this.services.clock.getNowMs();
-      const keys = new Set(alerts.map(({ key }) => key));
-      await this.withdrawMatching(log, ({ key }) => !keys.has(key));
-      for (const alert of alerts) {
-        await this.showIfNew(log, alert);
-      }
-      log.checkedAtMs = nowMs;
-      log.records = log.records.filter(
-        ({ key, withdrawnAtMs }) =>
-          keys.has(key) || nowMs - (withdrawnAtMs ?? nowMs) < RETENTION_MS,
-      );
+      await this.updateLog(async (log) => {
+        // Android suspends the app's request in the background, so its response
+        // can be hours older than one that the background task has applied.
+        if (log.checkedAtMs === previousCheckMs) {
+          await this.applyAlerts(log, alerts);
+        }
+      });
     });
+  }
+
+  private async applyAlerts(log: AlertLog, alerts: Alert[]): Promise<void> {
+    const nowMs = this.services.clock.getNowMs();
+    const keys = new Set(alerts.map(({ key }) => key));
+    await this.withdrawMatching(log, ({ key }) => !keys.has(key));
+    for (const alert of alerts) {
+      await this.showIfNew(log, alert);
+    }
+    log.checkedAtMs = nowMs;
+    log.records = log.records.filter(
+      ({ key, withdrawnAtMs }) =>
+        keys.has(key) || nowMs - (withdrawnAtMs ?? nowMs) < RETENTION_MS,
+    );
   }
 
   private async showIfNew(log: AlertLog, alert: Alert): Promise<void> {
@@ -120,9 +132,13 @@ export class AlertNotifier {
     }
   }
 
-  /** `update` mutates the log, which is written even if `update` rejects. */
-  private updateLog(update: (log: AlertLog) => Promise<void>): Promise<void> {
-    return this.tasks.run(async () => {
+  private queueUpdate(update: LogUpdate): Promise<void> {
+    return this.tasks.run(() => this.updateLog(update));
+  }
+
+  /** Writes what `update` has changed, even if it then rejects. */
+  private updateLog(update: LogUpdate): Promise<void> {
+    return this.logUpdates.run(async () => {
       const log = await this.readLog();
       const previousText = JSON.stringify(log);
       try {

@@ -211,6 +211,20 @@ test('a background fetch that overlaps the return to the app notifies once', asy
   expect(listShownTitles(stores)).toEqual([CLOSURE_TITLE]);
 });
 
+test("a suspended request of the app's neither blocks nor undoes the background fetch", async () => {
+  const stores = await startAsFollower();
+  stores.server.setMode('slow', /^\/alerts/);
+  await sendHeartbeat(stores);
+  stores.device.lifecycle.emit(false);
+  stores.server.setMode('ok');
+  await publish(stores, CLOSURE);
+
+  await checkAlertsInBackground(stores.services);
+  await runTimers(SLOW_REPLY_MS);
+
+  expect(listVisibleTitles(stores)).toEqual([CLOSURE_TITLE]);
+});
+
 test('the background fetch alerts for a beach that was merged since the last launch', async () => {
   const stores = await startAsFollower();
   stores.stop();

@@ -123,3 +123,14 @@ test.each(['{"type": "newFeature"}', '{"type": "alert"}', '<html>'])(
     expect(device.push.shownNotifications).toHaveLength(1);
   },
 );
+
+test('an alert reloads its beach although the server missed the watch', async () => {
+  const { saved, alertServer } = await startAsFollower();
+  const onChange = jest.fn();
+
+  saved.liveUpdates.watch(['bondi'], onChange);
+  alertServer.publish(CLOSURE);
+  await runTimers();
+
+  expect(onChange).toHaveBeenCalledTimes(1);
+});

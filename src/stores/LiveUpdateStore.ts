@@ -9,8 +9,10 @@ import type { SavedListStore } from './SavedListStore';
 
 /** The server's limit for one socket. */
 const MAX_WATCHED_BEACH_COUNT = 500;
-/** A burst of changes within this interval causes one message or reload. */
-export const BATCH_INTERVAL_MS = 200;
+/** A burst of changes within this interval causes one reload. */
+const RELOAD_DELAY_MS = 200;
+/** Joins the watchers that one render adds and removes into one message. */
+const WATCH_DELAY_MS = 10;
 
 interface Watcher {
   beachIds: readonly string[];
@@ -53,12 +55,12 @@ export class LiveUpdateStore {
       reaction(
         () => JSON.stringify(this.listWatchedIds()),
         () => this.sendWatch(),
-        { delay: BATCH_INTERVAL_MS },
+        { delay: WATCH_DELAY_MS },
       ),
       reaction(
         () => [...this.changedIds],
         () => this.notifyWatchers(),
-        { delay: BATCH_INTERVAL_MS },
+        { delay: RELOAD_DELAY_MS },
       ),
     ];
     this.connection.connect();
@@ -104,6 +106,8 @@ export class LiveUpdateStore {
     switch (message.type) {
       case 'alert':
         this.alerts.show(message.alert);
+        // A screen that has only just opened can have missed `beachChanged`.
+        this.markChanged([message.alert.beachId]);
         break;
       case 'alertWithdrawn':
         this.alerts.withdraw(message.key);

@@ -1,4 +1,4 @@
-import { createAlertContext } from '../../test/alertContext';
+import { CLOSURE, createAlertContext } from '../../test/alertContext';
 import { buildBeach, NOW_MS } from '../../test/builders';
 import {
   restartStores,
@@ -74,6 +74,16 @@ test('a follow that was queued under a merged id still reaches the server', asyn
   await runTimers(30_000);
 
   expect([...alertServer.followedIds]).toEqual(['tamarama']);
+});
+
+test('a cached detail does not hide a closure after the clock has moved back', async () => {
+  const { saved, alertServer } = await startAsFollower();
+  jest.setSystemTime(NOW_MS - 60_000);
+  alertServer.publish(CLOSURE);
+
+  await saved.statuses.load();
+
+  expect(saved.statuses.rows[0].snapshot.data.activeReports).toEqual([CLOSURE]);
 });
 
 test('caches the detail and conditions of every saved beach', async () => {

@@ -73,12 +73,15 @@ export class SavedStatusStore {
       return;
     }
     await this.resource.load(listBeachesInBatches(beachIds));
-    // Only a fresh response may change the saved list.
-    if (this.resource.failure === null && !this.resource.isLoading) {
+    if (this.isLatestLoadComplete) {
       await this.updateSavedBeaches().catch((error) =>
         logFailure('Updating the saved beaches', error),
       );
     }
+  }
+
+  private get isLatestLoadComplete(): boolean {
+    return this.resource.failure === null && !this.resource.isLoading;
   }
 
   /** The listed beaches by id, and by each id that was merged into them. */
@@ -101,9 +104,19 @@ export class SavedStatusStore {
     return snapshots;
   }
 
-  /** Prefers the beach's detail when that is newer: it can show a closure. */
+  /**
+   * While the list cannot be refreshed, a newer detail of the beach replaces
+   * it. Otherwise the list wins, even if the device's clock has moved back.
+   */
   private getSnapshot(beachId: string): Snapshot<ListedBeach> | null {
     const listed = this.snapshotsById.get(beachId) ?? null;
+    if (
+      listed &&
+      this.isLatestLoadComplete &&
+      !this.core.connectivity.isOffline
+    ) {
+      return listed;
+    }
     const { beach, resource } = this.details.getStore(beachId);
     const fetchedAtMs = resource.snapshot?.fetchedAtMs ?? 0;
     return beach && fetchedAtMs > (listed?.fetchedAtMs ?? 0)

@@ -27,21 +27,25 @@ function RemoveBackdrop(): JSX.Element {
 export function RemovableRow({ row }: { row: SavedRow }): JSX.Element {
   const { SwipeRow } = useNativeComponents();
   const { remove } = useSavedActions();
+  const removeBeach = () => remove(row.savedBeach);
+
+  const renderRow = (isMoving: boolean): JSX.Element => (
+    <SavedBeachRow
+      row={row}
+      disabled={isMoving}
+      accessibilityActions={[REMOVE_ACTION]}
+      onAccessibilityAction={({ nativeEvent }) =>
+        nativeEvent.actionName === REMOVE_ACTION.name && removeBeach()
+      }
+    />
+  );
 
   return (
     <SwipeRow
+      renderRow={renderRow}
       action={<RemoveBackdrop />}
-      onSwipe={() => remove(row.savedBeach)}
-    >
-      <SavedBeachRow
-        row={row}
-        accessibilityActions={[REMOVE_ACTION]}
-        onAccessibilityAction={({ nativeEvent }) =>
-          nativeEvent.actionName === REMOVE_ACTION.name &&
-          remove(row.savedBeach)
-        }
-      />
-    </SwipeRow>
+      onSwipe={removeBeach}
+    />
   );
 }
 
