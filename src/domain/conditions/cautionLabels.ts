@@ -44,7 +44,7 @@ const WORDINGS: Record<CautionKind, CautionWording> = {
   sun: {
     title: 'Sun protection',
     subject: 'UV',
-    advice: 'Cover up.',
+    advice: 'Cover up and wear sunscreen.',
     describePeak: (uvIndex) => `UV up to ${uvIndex}, ${getUvBand(uvIndex)}.`,
   },
 };

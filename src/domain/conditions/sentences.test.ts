@@ -13,12 +13,18 @@ const tomorrow = getDay(buildZone(), '2027-01-17', NOW_MS);
 
 describe('describeWind', () => {
   test.each([
-    [{}, 'Steady, up to 12 km/h from the south-east (onshore).'],
-    [{ 3: 20 }, 'Steady, up to 12 km/h from the south-east (onshore).'],
-    [{ 15: 10 }, 'Building to 36 km/h from the south-east (onshore) by 3 pm.'],
+    [{}, 'From now: steady, up to 12 km/h from the south-east (onshore).'],
+    [
+      { 3: 20 },
+      'From now: steady, up to 12 km/h from the south-east (onshore).',
+    ],
+    [
+      { 15: 10 },
+      'From now: building to 36 km/h from the south-east (onshore) by 3 pm.',
+    ],
     [
       { 10: 10 },
-      'Up to 36 km/h from the south-east (onshore), easing to 12 km/h by 11 am.',
+      'From now: up to 36 km/h from the south-east (onshore), easing to 12 km/h by 11 am.',
     ],
   ])('at 10 am, speeds by hour of %j give "%s"', (speedsMs, expectedText) => {
     const { items } = records.buildForecast((hour) => ({
@@ -30,7 +36,7 @@ describe('describeWind', () => {
 
   test('names no shore relation when the facing is unknown', () => {
     expect(describeWind(records.buildForecast().items, today, null)).toBe(
-      'Steady, up to 12 km/h from the south-east.',
+      'From now: steady, up to 12 km/h from the south-east.',
     );
   });
 });
@@ -42,7 +48,7 @@ describe('describeSwell', () => {
     );
 
     expect(describeSwell(items, today)).toBe(
-      'Building to 1.8 m, from the south-east, 10 seconds apart.',
+      'From now: building to 1.8 m, from the south-east, 10 seconds apart.',
     );
   });
 
@@ -52,7 +58,7 @@ describe('describeSwell', () => {
       periodS: null,
     }));
 
-    expect(describeSwell(items, today)).toBe('Steady, up to 1.2 m.');
+    expect(describeSwell(items, today)).toBe('From now: steady, up to 1.2 m.');
   });
 
   test('ignores the last half hour of a response in a half-hour zone', () => {

@@ -1,6 +1,6 @@
 import type { SwellPoint } from '../../api/generated';
 import { getCompassAbbreviation, getCompassPoint } from './compass';
-import type { Day } from './day';
+import { formatOutlook, type Day } from './day';
 import {
   findPointAt,
   getPeak,
@@ -52,9 +52,9 @@ export function describeSwell(
   const peak = getPeak(heights);
   const peakHeight = formatMetres(peak.value);
   const trendText = {
-    building: `Building to ${peakHeight}`,
-    easing: `Easing from ${peakHeight} to ${formatMetres(getTrough(heights).value)}`,
-    steady: `Steady, up to ${peakHeight}`,
+    building: `building to ${peakHeight}`,
+    easing: `easing from ${peakHeight} to ${formatMetres(getTrough(heights).value)}`,
+    steady: `steady, up to ${peakHeight}`,
   }[getTrend(heights, MIN_TREND_CHANGE_M)];
   const { fromDeg = null, periodS = null } =
     findPointAt(points, peak.timeMs) ?? {};
@@ -63,5 +63,5 @@ export function describeSwell(
     fromDeg !== null && `from the ${getCompassPoint(fromDeg).name}`,
     periodS !== null && `${Math.round(periodS)} seconds apart`,
   ];
-  return `${joinParts(clauses, ', ')}.`;
+  return formatOutlook(joinParts(clauses, ', '), day);
 }

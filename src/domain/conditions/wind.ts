@@ -5,7 +5,7 @@ import {
   getCompassAbbreviation,
   getCompassPoint,
 } from './compass';
-import type { Day } from './day';
+import { formatOutlook, type Day } from './day';
 import {
   findPointAt,
   getPeak,
@@ -13,6 +13,7 @@ import {
   getTrough,
   listRemainingPoints,
   listSamples,
+  type Sample,
 } from './series';
 import { joinParts } from './wording';
 
@@ -88,13 +89,12 @@ export function describeWind(
   const [peak, trough] = [getPeak(speeds), getTrough(speeds)];
   const origin = formatOrigin(findPointAt(points, peak.timeMs), facingDeg);
   const peakWind = `${peak.value} km/h${origin}`;
-
-  switch (getTrend(speeds, MIN_TREND_CHANGE_KMH)) {
-    case 'building':
-      return `Building to ${peakWind} by ${formatTime(day.zone, peak.timeMs, 'short')}.`;
-    case 'easing':
-      return `Up to ${peakWind}, easing to ${trough.value} km/h by ${formatTime(day.zone, trough.timeMs, 'short')}.`;
-    case 'steady':
-      return `Steady, up to ${peakWind}.`;
-  }
+  const formatHour = ({ timeMs }: Sample): string =>
+    formatTime(day.zone, timeMs, 'short');
+  const clauses = {
+    building: `building to ${peakWind} by ${formatHour(peak)}`,
+    easing: `up to ${peakWind}, easing to ${trough.value} km/h by ${formatHour(trough)}`,
+    steady: `steady, up to ${peakWind}`,
+  };
+  return formatOutlook(clauses[getTrend(speeds, MIN_TREND_CHANGE_KMH)], day);
 }

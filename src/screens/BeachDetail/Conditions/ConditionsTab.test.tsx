@@ -201,6 +201,17 @@ test('each credit appears once, and opens its link', async () => {
   expect(device.externalApps.openedUrls).toEqual(['https://tides.example/']);
 });
 
+test('a long credit expands to its full text', async () => {
+  const credit = { text: 'A long licence. '.repeat(10), url: null };
+  await renderConditions({ blocks: { tide: records.buildTide({ credit }) } });
+
+  await press('Show full credits');
+
+  expect(
+    screen.getByText(/A long licence/).props.numberOfLines,
+  ).toBeUndefined();
+});
+
 test('regression case 5: wind and swell from 90° have arrows that point west', async () => {
   const forecast = records.buildForecast(() => ({
     windSpeedMs: 10,

@@ -9,6 +9,11 @@ import { useExternalActions } from '../../../../hooks/useExternalActions';
 import { MIN_TOUCH_SIZE, spacing } from '../../../../theme';
 
 const COLLAPSED_LINE_COUNT = 2;
+const MAX_SHORT_CREDIT_LENGTH = 120;
+
+function isLongCredit(text: string): boolean {
+  return text.length > MAX_SHORT_CREDIT_LENGTH;
+}
 
 export function Credits({
   credits,
@@ -29,7 +34,11 @@ export function Credits({
             key={text}
             variant="label"
             color="textSecondary"
-            numberOfLines={isExpanded ? undefined : COLLAPSED_LINE_COUNT}
+            numberOfLines={
+              isLongCredit(text) && !isExpanded
+                ? COLLAPSED_LINE_COUNT
+                : undefined
+            }
             style={styles.text}
           >
             {text}
@@ -50,11 +59,13 @@ export function Credits({
           </Touchable>
         );
       })}
-      <TextLink
-        title={isExpanded ? 'Shorten credits' : 'Show full credits'}
-        icon={isExpanded ? 'chevron-up' : 'chevron-down'}
-        onPress={() => setIsExpanded(!isExpanded)}
-      />
+      {credits.some(({ text }) => isLongCredit(text)) && (
+        <TextLink
+          title={isExpanded ? 'Shorten credits' : 'Show full credits'}
+          icon={isExpanded ? 'chevron-up' : 'chevron-down'}
+          onPress={() => setIsExpanded(!isExpanded)}
+        />
+      )}
     </View>
   );
 }
