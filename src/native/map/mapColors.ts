@@ -17,12 +17,12 @@ const lightMapColors = {
 export type MapColors = typeof lightMapColors;
 
 const darkMapColors: MapColors = {
-  land: '#22343B',
-  water: '#0A2230',
+  land: '#283B42',
+  water: '#0A1F2C',
   shoreline: '#42636F',
-  park: '#213B38',
+  park: '#27423E',
   sand: '#474636',
-  road: '#364C55',
+  road: '#3D545D',
   placeLabel: '#A3B5BB',
   beachLabel: '#EEF3F3',
   labelHalo: '#0C1C24',

@@ -13,8 +13,8 @@ import {
   renderMap,
 } from '../../../test/mapScreen';
 import { advanceTime, applyChange, press } from '../../../test/renderApp';
-import { COUNTRY_CAMERA, LOCAL_ZOOM } from '../../stores/MapCameraStore';
 import { LOCATION_TIMEOUT_MS } from '../../stores/LocationStore';
+import { COUNTRY_CAMERA, LOCAL_ZOOM } from '../../stores/MapCameraStore';
 
 const USER_CAMERA = { lat: -33.889, lng: 151.274, zoom: LOCAL_ZOOM };
 const RECENTRE_LABEL = 'Recentre on my location';

@@ -12,6 +12,7 @@ import {
   CLUSTER_RADIUS,
 } from '../../../../src/native/map/overlayLayers';
 import { convertOverlayLayer, LABEL_FONT } from './convertOverlayLayer';
+import { smoothCoastline } from './smoothCoastline';
 
 const EMPTY_SOURCE: GeoJSONSourceSpecification = {
   type: 'geojson',
@@ -76,7 +77,7 @@ export function buildMapStyle(colors: MapColors): StyleSpecification {
   return {
     version: 8,
     sources: {
-      land: { type: 'geojson', data: basemap.land, maxzoom: 12 },
+      land: { type: 'geojson', data: smoothCoastline(basemap.land) },
       towns: { type: 'geojson', data: basemap.towns },
       user: EMPTY_SOURCE,
       pins: CLUSTERED_SOURCE,

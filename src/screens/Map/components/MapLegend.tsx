@@ -9,8 +9,8 @@ import { spacing } from '../../../theme';
 const ENTRIES: { imageName: PinImageName; title: string }[] = [
   { imageName: 'now', title: PATROL_TITLES.now },
   { imageName: 'laterToday', title: 'Later today' },
-  { imageName: 'none', title: PATROL_TITLES.none },
   { imageName: 'closed', title: 'Closed' },
+  { imageName: 'none', title: PATROL_TITLES.none },
   { imageName: 'majorHazard', title: 'Major hazard' },
 ];
 
@@ -35,11 +35,11 @@ const styles = StyleSheet.create({
   legend: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    justifyContent: 'center',
-    rowGap: 0,
-    columnGap: spacing.md,
+    justifyContent: 'space-evenly',
+    rowGap: 2,
+    columnGap: spacing.xs,
     padding: spacing.sm,
   },
   entry: { flexDirection: 'row', alignItems: 'center', gap: 2 },
-  image: { width: 26, height: 26 },
+  image: { width: 24, height: 24 },
 });
