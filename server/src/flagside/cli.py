@@ -5,11 +5,13 @@ from pathlib import Path
 from typing import Annotated
 
 import typer
+from sqlalchemy.exc import DBAPIError
 
 from flagside.app import build_openapi_document
 from flagside.clock import SystemClock
 from flagside.guide import commands as guide_commands
 from flagside.imports import commands as import_commands
+from flagside.imports.duplicate_commands import duplicate_app
 from flagside.migrations.upgrade import install_database
 from flagside.serving import PRODUCTION_APP_FACTORY, serve_app
 from flagside.settings import DatabaseSettings, Settings, load_settings
@@ -26,13 +28,18 @@ app = typer.Typer(
     pretty_exceptions_enable=False,
 )
 app.add_typer(import_app, name="import")
-app.add_typer(import_commands.maintenance_app)
+app.add_typer(duplicate_app)
 
 
 @app.command("migrate")
 def migrate_database() -> None:
     """Bring the DATABASE_URL database's schema and bundled places up to date."""
-    install_database(load_settings(DatabaseSettings).database_url)
+    database_url = load_settings(DatabaseSettings).database_url
+    try:
+        install_database(database_url)
+    except (OSError, DBAPIError) as error:
+        cause = error.orig if isinstance(error, DBAPIError) else error
+        raise SystemExit(f"The DATABASE_URL database could not be migrated: {cause!r}") from error
     typer.echo("The database is up to date.")
 
 

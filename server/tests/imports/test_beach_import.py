@@ -150,6 +150,17 @@ async def test_stored_beach_cannot_move_out_to_sea(cli, rows):
     assert "line 2, column lat: the position is outside" in output
 
 
+async def test_state_that_contradicts_the_position_needs_a_timezone(cli):
+    content = "id,name,state,lat,lng\na,Froggy Beach,QLD,-28.1685,153.5520"
+    output = await cli.import_file("beaches", content, exit_code=1)
+    assert "line 2, column state: the position is in NSW, not QLD" in output
+
+
+async def test_jervis_bay_territory_takes_the_timezone_of_new_south_wales(cli):
+    await cli.import_file("beaches", "id,name,state,lat,lng\na,Murrays Beach,JBT,-35.125,150.757")
+    assert await cli.fetch_rows("SELECT timezone FROM beaches") == [("Australia/Sydney",)]
+
+
 async def test_cleared_values_are_counted(cli, rows):
     await rows.add_beach(hazard_rating=3, standing_hazards=["rips"])
     content = "id,hazard_rating,standing_hazards,summary\nbondi-beach,,,"

@@ -16,7 +16,12 @@ from flagside.beaches.matching import NamedPoint, match_beaches
 from flagside.beaches.models import Beach, BeachOrigin
 from flagside.beaches.profile_rows import build_profile_row, count_cleared_values
 from flagside.beaches.profile_schemas import BeachProfile
-from flagside.beaches.territory import OUTSIDE_COVERAGE_MESSAGE, find_timezone
+from flagside.beaches.territory import (
+    OUTSIDE_COVERAGE_MESSAGE,
+    STATE_BY_TIMEZONE,
+    SURROUNDING_STATES,
+    find_timezone,
+)
 from flagside.beaches.write_errors import InvalidRecordsError, RecordError
 from flagside.catalogue import Row, lock_catalogue
 
@@ -99,11 +104,24 @@ def _validate_profiles(profiles: Sequence[BeachProfile], known_ids: Mapping[str,
             for name in NEW_BEACH_FIELD_NAMES
             if getattr(profile, name) is None and profile.id not in known_ids
         ]
-        lat, lng = profile.lat, profile.lng
-        if lat and lng and not profile.timezone and not find_timezone(lat, lng):
-            errors.append(RecordError(index, "lat", OUTSIDE_COVERAGE_MESSAGE))
+        if position_error := _find_position_error(index, profile):
+            errors.append(position_error)
     if errors:
         raise InvalidRecordsError(errors)
+
+
+def _find_position_error(index: int, profile: BeachProfile) -> RecordError | None:
+    """Check that the timezone is given, or follows from the position without doubt."""
+    if profile.timezone or profile.lat is None or profile.lng is None:
+        return None
+    timezone = find_timezone(profile.lat, profile.lng)
+    if timezone is None:
+        return RecordError(index, "lat", OUTSIDE_COVERAGE_MESSAGE)
+    state = STATE_BY_TIMEZONE[timezone]
+    if profile.state and SURROUNDING_STATES.get(profile.state, profile.state) != state:
+        message = f"the position is in {state}, not {profile.state}; correct it or give timezone"
+        return RecordError(index, "state", message)
+    return None
 
 
 async def _match_profiles(

@@ -22,7 +22,8 @@ class State(StrEnum):
     NORFOLK_ISLAND = "NF"
 
 
-# Zone boundaries follow state borders, except around the ACT and Jervis Bay Territory.
+# Zone boundaries follow state borders, except around these territories.
+SURROUNDING_STATES = {State.ACT: State.NSW, State.JERVIS_BAY_TERRITORY: State.NSW}
 STATE_BY_TIMEZONE = {
     "Australia/Adelaide": State.SA,
     "Australia/Brisbane": State.QLD,

@@ -1,4 +1,4 @@
-"""The commands that import and maintain beaches, places and patrols."""
+"""The `flagside import` commands for beaches, places and patrols."""
 
 import asyncio
 from collections.abc import Awaitable, Callable
@@ -10,9 +10,6 @@ from typing import Annotated, TypeVar
 import typer
 from sqlalchemy.ext.asyncio import AsyncConnection
 
-from flagside.beaches.duplicates import list_possible_duplicates
-from flagside.beaches.merging import MAX_MERGE_DISTANCE_KM, merge_beaches
-from flagside.database import open_batch_database
 from flagside.imports import service
 from flagside.imports.cell_parsers import parse_date
 from flagside.imports.csv_formats import BEACH_FORMAT, PATROL_FORMAT, PLACE_FORMAT
@@ -22,12 +19,10 @@ from flagside.imports.osm import read_osm_file
 from flagside.imports.rosters import RosterOptions
 from flagside.imports.runner import exit_on_error, run_transaction
 from flagside.logs import configure_logging
-from flagside.settings import DatabaseSettings, load_settings
 
 T = TypeVar("T")
 
 import_app = typer.Typer()
-maintenance_app = typer.Typer()
 
 InputFile = Annotated[Path, typer.Argument(exists=True, dir_okay=False, metavar="FILE")]
 DryRun = Annotated[bool, typer.Option("--dry-run", help="Check and count, but write nothing.")]
@@ -76,50 +71,6 @@ def import_osm_file(path: InputFile, dry_run: DryRun = False) -> None:
 def import_geonames_file(path: InputFile, dry_run: DryRun = False) -> None:
     """Add the beaches and places in the GeoNames archive AU.zip."""
     _run_import(path, read_geonames_file, service.import_open_data, dry_run)
-
-
-@maintenance_app.command("list-duplicates")
-def list_duplicate_beaches() -> None:
-    """List the beaches without a roster that may be duplicates of one with a roster."""
-
-    async def print_pairs() -> None:
-        database_url = load_settings(DatabaseSettings).database_url
-        async with open_batch_database(database_url) as database, database.connect() as connection:
-            pairs = await list_possible_duplicates(connection)
-        for pair in pairs:
-            typer.echo(
-                f"{pair.distance_m:>6.0f} m  {pair.rostered_id} {pair.other_id}  "
-                f"({pair.rostered_name}; {pair.other_name})"
-            )
-        typer.echo(f"{len(pairs):,} pairs to review. Join a duplicate with merge-beaches.")
-
-    with exit_on_error():
-        asyncio.run(print_pairs())
-
-
-@maintenance_app.command("merge-beaches")
-def merge_beach_pair(
-    kept_id: str,
-    duplicate_id: str,
-    force: Annotated[
-        bool, typer.Option("--force", help=f"Merge beaches over {MAX_MERGE_DISTANCE_KM} km apart.")
-    ] = False,
-    dry_run: DryRun = False,
-) -> None:
-    """Join DUPLICATE_ID into KEPT_ID. Its sessions, reports, follows and id keep working."""
-
-    async def merge_pair(connection: AsyncConnection, now: datetime) -> service.Counts:
-        result = await merge_beaches(
-            connection, kept_id, duplicate_id, now=now, allows_any_distance=force
-        )
-        return {
-            "metres between the beaches": round(result.distance_km * 1000),
-            "sessions moved": result.session_count,
-            "reports moved": result.report_count,
-        }
-
-    with exit_on_error():
-        asyncio.run(run_transaction(merge_pair, dry_run))
 
 
 def _read_csv(csv_format: CsvFormat[RecordT], path: Path) -> CsvRecords[RecordT]:

@@ -3,10 +3,10 @@
 import math
 from functools import cache
 
+from flagside.geometry import EARTH_RADIUS_KM, compute_distance_km
 from flagside.tides.stations import TideStation, get_stations
 from flagside.tides.zones import find_zone, get_zones
 
-EARTH_RADIUS_KM = 6371.0088
 MAX_DISTANCE_KM = 100
 # From Eden to Mooloolaba the tide is nearly simultaneous, so a gauge has a longer range.
 EAST_COAST_MAX_DISTANCE_KM = 150
@@ -37,13 +37,7 @@ def select_default_station_id(lat: float, lng: float) -> str | None:
 
 def compute_station_distance_km(station: TideStation, lat: float, lng: float) -> float:
     """Return the great-circle distance from `station` to (`lat`, `lng`)."""
-    haversine = (
-        math.sin(math.radians(station.lat - lat) / 2) ** 2
-        + math.cos(math.radians(lat))
-        * math.cos(math.radians(station.lat))
-        * math.sin(math.radians(station.lng - lng) / 2) ** 2
-    )
-    return 2 * EARTH_RADIUS_KM * math.asin(min(1, math.sqrt(haversine)))
+    return compute_distance_km((station.lat, station.lng), (lat, lng))
 
 
 def _get_max_distance_km(lat: float, lng: float) -> float:
