@@ -43,13 +43,13 @@ export class PreviewControls {
   setPosition(positionName: PositionName): void {
     this.positionName = positionName;
     this.device.location.position = POSITIONS[positionName];
-    this.device.lifecycle.leaveAndReturn();
+    this.refreshApp();
   }
 
   setLocationMode(mode: LocationMode): void {
     this.locationMode = mode;
     this.device.location.setMode(mode);
-    this.device.lifecycle.leaveAndReturn();
+    this.refreshApp();
   }
 
   setOnline(isOnline: boolean): void {
@@ -60,12 +60,17 @@ export class PreviewControls {
   async setClockOffset(offsetMs: number): Promise<void> {
     await putJson(`${this.apiUrl}/dev/clock`, { offsetMs });
     this.device.clock.offsetMs = offsetMs;
-    this.device.lifecycle.leaveAndReturn();
+    this.refreshApp();
   }
 
   async setProviderMode(mode: ProviderMode): Promise<void> {
     this.providerMode = mode;
     await putJson(`${this.forecastProviderUrl}/dev/mode`, { mode });
-    this.device.lifecycle.leaveAndReturn();
+    this.refreshApp();
+  }
+
+  /** Deferred, because inside an action MobX merges the two events into none. */
+  private refreshApp(): void {
+    queueMicrotask(() => this.device.lifecycle.leaveAndReturn());
   }
 }

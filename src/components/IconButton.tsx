@@ -37,5 +37,5 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
   },
-  header: { backgroundColor: 'rgba(7, 32, 42, 0.42)' },
+  header: { backgroundColor: 'rgba(7, 32, 42, 0.55)' },
 });

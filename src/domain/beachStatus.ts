@@ -1,5 +1,6 @@
 import type { BeachSummary } from './beach';
-import { getHighestRank, type ReportRank } from './hazardReports';
+import { DAY_MS } from './durations';
+import { getHighestRank, isAlertRank, type ReportRank } from './hazardReports';
 import { describePatrolStatus } from './patrolLabels';
 import {
   getPatrolStatus,
@@ -70,4 +71,20 @@ export function isBetterPatrolled(
   nowMs: number,
 ): boolean {
   return getNextFlagsMs(beach, nowMs) < getNextFlagsMs(otherBeach, nowMs);
+}
+
+/**
+ * Returns the first of `beaches` that is patrolled now, else the first with a
+ * patrol within 24 hours, and never one with a closure or a major report.
+ */
+export function findPatrolledBeach<Beach extends BeachSummary>(
+  beaches: readonly Beach[],
+  nowMs: number,
+): Beach | undefined {
+  const candidates = beaches.filter(
+    (beach) => !isAlertRank(getHighestRank(beach.activeReports, nowMs)),
+  );
+  const findPatrolledBy = (limitMs: number): Beach | undefined =>
+    candidates.find((beach) => getNextFlagsMs(beach, nowMs) <= limitMs);
+  return findPatrolledBy(nowMs) ?? findPatrolledBy(nowMs + DAY_MS);
 }

@@ -7,8 +7,10 @@ import type {
   LocationResult,
   LocationService,
 } from '../services/LocationService';
+import { logFailure } from '../services/logger';
 
 export const LOCATION_TIMEOUT_MS = 20 * SECOND_MS;
+export const FIX_OVERDUE_MS = 3 * SECOND_MS;
 const APPROXIMATE_ACCURACY_M = 5000;
 
 export type LocationStatus =
@@ -19,6 +21,8 @@ export class LocationStore {
   status: LocationStatus = 'idle';
   /** The last position. It outlives a timeout, but not a denial. */
   fix: LocationFix | null = null;
+  /** True from when an attempt is slow or fails, until a fix or a denial. */
+  isFixOverdue = false;
   private pendingAttempt: Promise<void> | null = null;
 
   constructor(private readonly location: LocationService) {
@@ -57,10 +61,14 @@ export class LocationStore {
   private async runAttempt(): Promise<void> {
     if (this.status === 'idle') {
       this.setStatus('prompting');
-      await this.location.requestPermission();
+      await this.location
+        .requestPermission()
+        .catch((error) => logFailure('Requesting location permission', error));
     }
     this.setStatus('locating');
+    const timeoutId = setTimeout(() => this.markFixOverdue(), FIX_OVERDUE_MS);
     this.applyResult(await this.getFixWithTimeout('standard'));
+    clearTimeout(timeoutId);
   }
 
   private getFixWithTimeout(accuracy: FixAccuracy): Promise<LocationResult> {
@@ -80,8 +88,14 @@ export class LocationStore {
     this.status = status;
   }
 
+  private markFixOverdue(): void {
+    // `refineFix` can have delivered a fix in the meantime.
+    this.isFixOverdue = this.status === 'locating';
+  }
+
   private applyResult(result: LocationResult): void {
     this.status = result.status;
+    this.isFixOverdue = result.status === 'unavailable';
     if (result.status === 'located') {
       this.fix = result.fix;
     } else if (result.status === 'denied') {

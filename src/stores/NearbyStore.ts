@@ -1,16 +1,30 @@
-import { compareShallow, computed, makeAutoObservable } from 'mobx';
+import { compareShallow, computed, makeAutoObservable, when } from 'mobx';
 import type { ApiFailure } from '../api/ApiError';
-import { listNearbyBeaches, type NearbyBeaches } from '../api/generated';
+import {
+  listNearbyBeaches,
+  type BeachListItem,
+  type NearbyBeaches,
+} from '../api/generated';
 import { zNearbyBeaches } from '../api/generated/zod.gen';
 import type { ListedBeach } from '../domain/beach';
-import { getBeachStatus, isPatrolledToday } from '../domain/beachStatus';
-import { isAlertRank } from '../domain/hazardReports';
-import { getDistanceKm, roundPosition } from '../domain/position';
+import {
+  findPatrolledBeach,
+  getBeachStatus,
+  isPatrolledToday,
+} from '../domain/beachStatus';
+import {
+  getDistanceKm,
+  roundPosition,
+  type Position,
+} from '../domain/position';
 import type { Snapshot } from '../services/ResponseCache';
+import type { BeachDetailStore } from './BeachDetailStore';
 import type { CoreStores } from './CoreStores';
 import { Resource } from './Resource';
+import type { StoreRegistry } from './StoreRegistry';
 
 export const NEARBY_RADIUS_KM = 100;
+const MAX_ROW_COUNT = 20;
 
 export interface NearbyBeach extends ListedBeach {
   distanceKm: number;
@@ -19,122 +33,182 @@ export interface NearbyBeach extends ListedBeach {
 export class NearbyStore {
   isPatrolledOnly = false;
   private readonly fullList: Resource<NearbyBeaches>;
+  /** Adds the patrolled beaches that lie beyond the end of `fullList`. */
   private readonly patrolledList: Resource<NearbyBeaches>;
 
-  constructor(private readonly core: CoreStores) {
+  constructor(
+    private readonly core: CoreStores,
+    private readonly details: StoreRegistry<BeachDetailStore>,
+  ) {
     this.fullList = new Resource(
       core,
       core.cache.getEntry('nearby', zNearbyBeaches),
     );
     this.patrolledList = new Resource(core);
-    makeAutoObservable<this, 'core'>(this, {
+    makeAutoObservable<this, 'core' | 'details'>(this, {
       core: false,
+      details: false,
       beaches: computed({ equals: compareShallow }),
+      nearestPatrolledBeach: computed({ equals: compareShallow }),
     });
   }
 
-  /** True during a request, and until the first one has finished. */
+  /** True while a fix or a response is awaited, and before the first one. */
   get isPending(): boolean {
-    const { isLoading, data, failure } = this.activeList;
-    return isLoading || (data === null && failure === null);
+    const { status } = this.core.location;
+    return (
+      status === 'idle' ||
+      status === 'locating' ||
+      this.activeLists.some(
+        ({ isLoading, data, failure }) =>
+          isLoading || (data === null && failure === null),
+      )
+    );
   }
 
   get failure(): ApiFailure | null {
-    return this.activeList.failure;
+    return this.activeLists.find((list) => list.failure)?.failure ?? null;
   }
 
-  /** "Patrolled only" filters the full list when that is the newer one. */
-  get snapshot(): Snapshot<NearbyBeaches> | null {
-    const full = this.fullList.snapshot;
-    const patrolled = this.isPatrolledOnly ? this.patrolledList.snapshot : null;
-    return patrolled && patrolled.fetchedAtMs >= (full?.fetchedAtMs ?? 0)
-      ? patrolled
-      : full;
+  /** When the oldest response in use was fetched. */
+  get fetchedAtMs(): number | null {
+    const timesMs = this.snapshots.map((snapshot) => snapshot.fetchedAtMs);
+    return timesMs.length > 0 ? Math.min(...timesMs) : null;
   }
 
-  /** The listed beaches in range of the current fix, nearest first. */
-  get beachesInRange(): NearbyBeach[] {
-    return this.locateBeaches(this.snapshot?.data ?? null);
+  /** The rows, nearest first. */
+  get beaches(): ListedBeach[] {
+    const { clock } = this.core;
+    return this.listedBeaches
+      .filter(
+        (beach) =>
+          !this.isPatrolledOnly ||
+          isPatrolledToday(getBeachStatus(beach, clock.nowMs)),
+      )
+      .slice(0, MAX_ROW_COUNT);
   }
 
-  /** The nearest known beach, whether or not the filter hides it. */
-  get nearestBeach(): NearbyBeach | null {
-    const [nearestOfAll] = this.locateBeaches(this.fullList.data);
-    return nearestOfAll ?? this.beachesInRange[0] ?? null;
+  /** The listed beaches in range, whether or not the filter hides them. */
+  get listedBeaches(): ListedBeach[] {
+    return this.collectBeaches((data) => data.beaches);
   }
 
-  get beaches(): NearbyBeach[] {
-    if (!this.isPatrolledOnly) {
-      return this.beachesInRange;
-    }
-    return this.beachesInRange.filter((beach) =>
-      isPatrolledToday(getBeachStatus(beach, this.core.clock.nowMs)),
+  /** `listedBeaches`, and the server's choice of nearest patrolled beach. */
+  get knownBeaches(): ListedBeach[] {
+    return this.collectBeaches((data) =>
+      data.beaches.concat(data.nearestPatrolledBeach ?? []),
     );
   }
 
-  /**
-   * The server's choice, unless its patrol is not on now and a listed beach's
-   * is. That happens when the list is old and cannot be refreshed.
-   */
-  get nearestPatrolledBeach(): NearbyBeach | null {
-    const candidates = [this.suggestedBeach, ...this.beachesInRange];
-    const patrolledBeach = candidates.find((beach) => {
-      const status = beach && getBeachStatus(beach, this.core.clock.nowMs);
-      return status?.hasFlags && !isAlertRank(status.reportRank);
-    });
-    return patrolledBeach ?? this.suggestedBeach;
+  /** Null without a fix. */
+  get nearestBeach(): NearbyBeach | null {
+    return this.attachDistance(this.listedBeaches[0]);
   }
 
+  /** Derived here, because the server's choice ages. Null without a fix. */
+  get nearestPatrolledBeach(): NearbyBeach | null {
+    return this.attachDistance(
+      findPatrolledBeach(this.knownBeaches, this.core.clock.nowMs),
+    );
+  }
+
+  /** Locates, then loads. A slow fix does not delay the check for closures. */
   async refresh(): Promise<void> {
-    await this.core.location.locate();
+    const { location } = this.core;
+    await this.fullList.restore();
+    const cancelEarlyLoad = when(
+      () => location.isFixOverdue,
+      () => this.load(),
+    );
+    await location.locate();
+    cancelEarlyLoad();
     await this.load();
   }
 
-  /** Requests the list for the current fix, without locating again. */
+  /** Requests the list for `origin`, without locating again. */
   async load(): Promise<void> {
-    const { fix } = this.core.location;
-    if (fix === null) {
+    const { origin } = this;
+    if (origin === null) {
       return;
     }
-    const query = {
-      ...roundPosition(fix),
-      patrolledOnly: this.isPatrolledOnly,
-    };
-    await this.activeList.load((options) =>
-      listNearbyBeaches({ ...options, query }),
+    await Promise.all(
+      this.activeLists.map((list) => {
+        const patrolledOnly = list === this.patrolledList;
+        const query = { ...roundPosition(origin), patrolledOnly };
+        return list.load((options) => listNearbyBeaches({ ...options, query }));
+      }),
     );
+    if (this.failure !== null) {
+      await this.restoreDetails();
+    }
   }
 
   setPatrolledOnly(isPatrolledOnly: boolean): void {
     this.isPatrolledOnly = isPatrolledOnly;
-    this.load();
+    this.patrolledList.reset();
+    void this.load();
   }
 
-  private get activeList(): Resource<NearbyBeaches> {
-    return this.isPatrolledOnly ? this.patrolledList : this.fullList;
+  private get activeLists(): Resource<NearbyBeaches>[] {
+    return this.isPatrolledOnly
+      ? [this.fullList, this.patrolledList]
+      : [this.fullList];
   }
 
-  private get suggestedBeach(): NearbyBeach | null {
-    const data = this.snapshot?.data;
-    if (!data?.nearestPatrolledBeach) {
-      return null;
-    }
-    const beaches = [data.nearestPatrolledBeach];
-    return this.locateBeaches({ ...data, beaches })[0] ?? null;
+  private get snapshots(): Snapshot<NearbyBeaches>[] {
+    return this.activeLists.flatMap((list) => list.snapshot ?? []);
   }
 
-  /** Measures from the current fix, because a cached list can be from afar. */
-  private locateBeaches(data: NearbyBeaches | null): NearbyBeach[] {
-    const { fix } = this.core.location;
-    if (fix === null || data === null) {
+  /** The fix or, when the first fix is overdue, the last list's first beach. */
+  private get origin(): Position | null {
+    const { fix, isFixOverdue } = this.core.location;
+    const fallback = isFixOverdue ? this.fullList.data?.beaches[0] : null;
+    return fix ?? fallback ?? null;
+  }
+
+  /** Filters and sorts by `origin`, because a cached list can be from afar. */
+  private collectBeaches(
+    selectItems: (data: NearbyBeaches) => BeachListItem[],
+  ): ListedBeach[] {
+    const { origin } = this;
+    if (origin === null) {
       return [];
     }
-    return data.beaches
-      .map((beach) => ({
-        ...this.core.clock.attachZone(beach, data.timezones),
-        distanceKm: getDistanceKm(fix, beach),
-      }))
-      .filter(({ distanceKm }) => distanceKm <= NEARBY_RADIUS_KM)
-      .sort((first, second) => first.distanceKm - second.distanceKm);
+    const beaches = this.snapshots.flatMap(({ data, fetchedAtMs }) =>
+      selectItems(data).map((item) =>
+        this.details
+          .getStore(item.id)
+          .selectNewer(
+            this.core.clock.attachZone(item, data.timezones),
+            fetchedAtMs,
+          ),
+      ),
+    );
+    return beaches
+      .filter(
+        (beach, index) =>
+          index === beaches.findIndex(({ id }) => id === beach.id) &&
+          getDistanceKm(origin, beach) <= NEARBY_RADIUS_KM,
+      )
+      .sort(
+        (first, second) =>
+          getDistanceKm(origin, first) - getDistanceKm(origin, second),
+      );
+  }
+
+  private attachDistance(beach: ListedBeach | undefined): NearbyBeach | null {
+    const { fix } = this.core.location;
+    return beach && fix
+      ? { ...beach, distanceKm: getDistanceKm(fix, beach) }
+      : null;
+  }
+
+  /** A stored detail can hold a closure that the last list predates. */
+  private async restoreDetails(): Promise<void> {
+    await Promise.all(
+      this.knownBeaches.map(({ id }) =>
+        this.details.getStore(id).resource.restore(),
+      ),
+    );
   }
 }

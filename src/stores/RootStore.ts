@@ -30,8 +30,10 @@ export class RootStore {
   constructor(services: AppServices) {
     const core = createCoreStores(services);
     this.core = core;
-    this.nearby = new NearbyStore(core);
-    this.details = new StoreRegistry((id) => new BeachDetailStore(core, id));
+    this.details = new StoreRegistry(
+      (id) => new BeachDetailStore(core, this.details, id),
+    );
+    this.nearby = new NearbyStore(core, this.details);
     this.conditions = new StoreRegistry((id) => new ConditionsStore(core, id));
     this.search = new SearchStore(core);
     this.map = new MapStore(core);

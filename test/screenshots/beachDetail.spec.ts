@@ -1,5 +1,14 @@
+import { buildReport } from '../builders';
+import { editResponses, LONG_BEACH_NAME } from '../e2e/support/editResponses';
 import { expect, test, type Preview } from '../e2e/support/preview';
 import { saveScreenshot } from '../e2e/support/saveScreenshot';
+
+/** Nearly white, which is the worst case for the header's white text. */
+const PALE_PHOTO = `<svg xmlns="http://www.w3.org/2000/svg" width="800" height="600">
+  <path d="M0 0h800v600H0z" fill="#F4FAFF"/>
+  <path d="M0 250h800v150H0z" fill="#9FDDE3"/>
+  <path d="M0 380h800v220H0z" fill="#FFF8E6"/>
+</svg>`;
 
 async function openLoadedBeach(
   preview: Preview,
@@ -55,6 +64,43 @@ for (const [state, name] of [
   });
 }
 
+test('beach detail: long name, major hazard and photos', async ({
+  page,
+  preview,
+}) => {
+  await page.route('**/photo.svg', (route) =>
+    route.fulfill({ contentType: 'image/svg+xml', body: PALE_PHOTO }),
+  );
+  await editResponses(page, /bondi-beach(\?|$)/, ({ beach }) => {
+    beach.name = LONG_BEACH_NAME;
+    beach.imageUrl = `${process.env.API_URL}/photo.svg`;
+    beach.activeReports = [
+      buildReport({
+        type: 'shark',
+        severity: 'major',
+        note: 'A 3 m shark was seen off the northern end.',
+        reportedAt: beach.patrolSessions[0].start,
+        photoUrl: '/photo.svg',
+      }),
+    ];
+  });
+  await openLoadedBeach(preview, 'Bondi Beach');
+  await saveScreenshot(page, 'detail-major-hazard');
+  await preview.openTab('Hazards');
+  await preview.scrollBy(560);
+  await saveScreenshot(page, 'hazards-photo');
+});
+
+test('beach detail: failed refresh', async ({ page, preview }) => {
+  await openLoadedBeach(preview, 'Bondi Beach');
+  await page.route('**/beaches/bondi-beach*', (route) =>
+    route.fulfill({ status: 503, json: {} }),
+  );
+  await page.evaluate("flagside.setPosition('Bondi')");
+  await expect(preview.getText("Couldn't refresh")).toBeVisible();
+  await saveScreenshot(page, 'detail-failed-refresh');
+});
+
 test('beach detail: loading', async ({ page, preview }) => {
   await page.route('**/beaches/bondi-beach*', () => undefined);
   await preview.launch();
@@ -91,6 +137,8 @@ test('doubled text', async ({ page, preview }) => {
   await preview.openBeach('Tamarama Beach');
   await preview.scrollBy(200);
   await saveScreenshot(page, 'large-text-closure');
+  await preview.getText('Tue').scrollIntoViewIfNeeded();
+  await saveScreenshot(page, 'large-text-patrols');
   await preview.getText('Hazard rating').scrollIntoViewIfNeeded();
   await saveScreenshot(page, 'large-text-overview');
 });

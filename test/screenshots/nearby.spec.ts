@@ -1,3 +1,4 @@
+import { editResponses, LONG_BEACH_NAME } from '../e2e/support/editResponses';
 import { expect, test } from '../e2e/support/preview';
 import { saveScreenshot } from '../e2e/support/saveScreenshot';
 
@@ -68,4 +69,45 @@ test('nearby: none patrolled', async ({ page, preview }) => {
   await page.getByRole('switch', { name: 'Patrolled only' }).click();
   await expect(preview.getButton('Show all beaches')).toBeVisible();
   await saveScreenshot(page, 'nearby-none-patrolled');
+});
+
+test('nearby: failed refresh', async ({ page, preview }) => {
+  await preview.launch();
+  await expect(preview.getBeachRow('Bondi Beach')).toBeVisible();
+  await page.route('**/beaches/nearby*', (route) =>
+    route.fulfill({ status: 503, json: {} }),
+  );
+  await page.evaluate("flagside.setPosition('Bondi')");
+  await expect(preview.getText("Couldn't refresh")).toBeVisible();
+  await saveScreenshot(page, 'nearby-failed-refresh');
+});
+
+test('nearby: no patrol within 100 km', async ({ page, preview }) => {
+  await editResponses(page, '**/beaches/nearby*', (body) => {
+    body.nearestPatrolledBeach = null;
+    for (const beach of body.beaches) {
+      Object.assign(beach, { patrolSessions: [], nextPatrolSession: null });
+    }
+  });
+  await preview.launch();
+  await expect(preview.getText('None within 100 km')).toBeVisible();
+  await saveScreenshot(page, 'nearby-no-patrol-in-range');
+});
+
+test('nearby: long names', async ({ page, preview }) => {
+  await editResponses(page, '**/beaches/nearby*', (body) => {
+    body.beaches[0].name = LONG_BEACH_NAME;
+    body.nearestPatrolledBeach.name = LONG_BEACH_NAME;
+  });
+  await preview.launch();
+  await expect(preview.getText('Closest first')).toBeVisible();
+  await saveScreenshot(page, 'nearby-long-name');
+});
+
+test('nearby: the last list without a fix', async ({ page, preview }) => {
+  await preview.launch();
+  await expect(preview.getBeachRow('Bondi Beach')).toBeVisible();
+  await preview.launch({ query: 'location=noFix&network=offline' });
+  await expect(preview.getText('Finding your location')).toBeVisible();
+  await saveScreenshot(page, 'nearby-last-list');
 });

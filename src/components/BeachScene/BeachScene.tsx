@@ -119,8 +119,8 @@ export const BeachScene = memo(function BeachScene({
       </G>
       {hasFlags && (
         <G testID="scene-flags">
-          <FlyingFlag x={262} y={198} scale={0.95} />
-          <FlyingFlag x={318} y={201} scale={1.15} />
+          <FlyingFlag x={250} y={194} scale={0.95} />
+          <FlyingFlag x={302} y={196} scale={1.15} />
         </G>
       )}
     </Svg>

@@ -25,9 +25,8 @@ test('the header shows at once from the row that was tapped', async () => {
 
   await openBeach();
 
-  expect(
-    screen.getByText('Bondi, NSW · 0.4 km · 33.8915° S, 151.2767° E'),
-  ).toBeOnTheScreen();
+  expect(screen.getByText('Bondi, NSW · 0.4 km')).toBeOnTheScreen();
+  expect(screen.getByText('33.8915° S, 151.2767° E')).toBeOnTheScreen();
   expect(screen.getByLabelText('Loading beach details')).toBeOnTheScreen();
 });
 
@@ -114,6 +113,14 @@ test.each([
     ).toBeOnTheScreen();
   },
 );
+
+test("an unpatrolled beach's own status comes before the offer of another", async () => {
+  await renderBeachDetail([buildUnpatrolledBeach(), buildBeach()]);
+
+  expect(screen.getByTestId('patrol-card')).toHaveTextContent(
+    /Not patrolled.*Nearest open, patrolled beach/,
+  );
+});
 
 test('Directions hands the coordinates to the maps app', async () => {
   const { device } = await renderBeachDetail();

@@ -2,6 +2,7 @@ import { observer } from 'mobx-react-lite';
 import { useCallback, useMemo } from 'react';
 import { useAutoRefresh } from '../../hooks/useAutoRefresh';
 import { useBeachChanges } from '../../hooks/useBeachChanges';
+import { useFailureRetry } from '../../hooks/useFailureRetry';
 import { usePatrolChanges } from '../../hooks/usePatrolChanges';
 import { useStores } from '../../hooks/useStores';
 import type { RootScreenProps } from '../../navigation/routes';
@@ -16,7 +17,7 @@ export const BeachDetailScreen = observer(function BeachDetailScreen({
   const stores = useStores();
   const detail = stores.details.getStore(beachId);
   const conditions = stores.conditions.getStore(beachId);
-  const { summary, nearestPatrolledBeach, resource } = detail;
+  const { summary, suggestedBeach, resource } = detail;
 
   const reloadDetail = useCallback(() => detail.load(date), [detail, date]);
   const refresh = useCallback(
@@ -24,11 +25,12 @@ export const BeachDetailScreen = observer(function BeachDetailScreen({
     [reloadDetail, conditions],
   );
   const alternatives = useMemo(
-    () => (nearestPatrolledBeach ? [nearestPatrolledBeach] : []),
-    [nearestPatrolledBeach],
+    () => (suggestedBeach ? [suggestedBeach] : []),
+    [suggestedBeach],
   );
 
   useAutoRefresh(refresh);
+  useFailureRetry(resource, reloadDetail);
   usePatrolChanges(alternatives, reloadDetail);
   useBeachChanges(
     [summary?.id ?? beachId, ...alternatives.map((beach) => beach.id)],

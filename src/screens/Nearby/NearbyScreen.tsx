@@ -1,45 +1,51 @@
 import { useScrollToTop } from '@react-navigation/native';
 import { observer } from 'mobx-react-lite';
-import { useCallback, useMemo, useRef, type JSX } from 'react';
+import { useCallback, useRef, type JSX } from 'react';
 import { FlatList } from 'react-native';
 import { BeachRow } from '../../components/BeachRow';
 import { PullToRefresh } from '../../components/PullToRefresh';
 import { Screen, screenContentStyle } from '../../components/Screen';
 import { SourceLine } from '../../components/SourceLine';
-import { formatDistanceAndArea } from '../../domain/beach';
+import { formatDistanceAndArea, type ListedBeach } from '../../domain/beach';
 import { useAutoRefresh } from '../../hooks/useAutoRefresh';
 import { useBeachChanges } from '../../hooks/useBeachChanges';
+import { useFailureRetry } from '../../hooks/useFailureRetry';
 import { usePatrolChanges } from '../../hooks/usePatrolChanges';
-import { useStores } from '../../hooks/useStores';
-import type { NearbyBeach } from '../../stores/NearbyStore';
+import { useCore, useStores } from '../../hooks/useStores';
 import { NearbyEmptyState } from './components/NearbyEmptyState';
 import { NearbyHeader } from './components/NearbyHeader';
 
-function renderRow({ item }: { item: NearbyBeach }): JSX.Element {
+const NearbyRow = observer(function NearbyRow({
+  beach,
+}: {
+  beach: ListedBeach;
+}) {
+  const distanceKm = useCore().location.getDistanceKm(beach);
   return (
     <BeachRow
-      beach={item}
-      subtitle={formatDistanceAndArea(item.distanceKm, item.area)}
+      beach={beach}
+      subtitle={formatDistanceAndArea(distanceKm, beach.area)}
     />
   );
+});
+
+function renderRow({ item }: { item: ListedBeach }): JSX.Element {
+  return <NearbyRow beach={item} />;
 }
 
 export const NearbyScreen = observer(function NearbyScreen() {
   const { nearby } = useStores();
-  const { beaches, beachesInRange, nearestPatrolledBeach } = nearby;
-  const listRef = useRef<FlatList<NearbyBeach>>(null);
+  const { beaches, knownBeaches } = nearby;
+  const listRef = useRef<FlatList<ListedBeach>>(null);
   const refresh = useCallback(() => nearby.refresh(), [nearby]);
   const reload = useCallback(() => nearby.load(), [nearby]);
-  const watchedBeaches = useMemo(
-    () => beachesInRange.concat(nearestPatrolledBeach ?? []),
-    [beachesInRange, nearestPatrolledBeach],
-  );
 
   useScrollToTop(listRef);
   useAutoRefresh(refresh);
-  usePatrolChanges(watchedBeaches, reload);
+  useFailureRetry(nearby, reload);
+  usePatrolChanges(knownBeaches, reload);
   useBeachChanges(
-    watchedBeaches.map((beach) => beach.id),
+    knownBeaches.map((beach) => beach.id),
     reload,
   );
 

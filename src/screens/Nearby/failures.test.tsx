@@ -9,6 +9,7 @@ import {
   renderApp,
 } from '../../../test/renderApp';
 import { REQUEST_TIMEOUT_MS } from '../../api/ApiClient';
+import { FAILURE_RETRY_INTERVAL_MS } from '../../hooks/useFailureRetry';
 import { SERVER_PROBE_INTERVAL_MS } from '../../stores/RootStore';
 
 async function renderWithServerMode(mode) {
@@ -57,6 +58,15 @@ test('the list loads unaided when an unreachable server returns', async () => {
 
   server.setMode('ok');
   await advanceTime(SERVER_PROBE_INTERVAL_MS);
+
+  expect(screen.getByTestId('beach-row')).toBeOnTheScreen();
+});
+
+test('the list loads unaided when the server recovers from a 5xx', async () => {
+  const { server } = await renderWithServerMode('failing');
+
+  server.setMode('ok');
+  await advanceTime(FAILURE_RETRY_INTERVAL_MS);
 
   expect(screen.getByTestId('beach-row')).toBeOnTheScreen();
 });

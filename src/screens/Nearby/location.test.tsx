@@ -60,6 +60,18 @@ test('the list goes when permission is withdrawn', async () => {
   expect(screen.getByText(DENIED_TEXT)).toBeOnTheScreen();
 });
 
+test('a permission request that fails still leads to a fix', async () => {
+  const warn = jest.spyOn(console, 'warn').mockImplementation();
+  const context = createTestContext();
+  context.device.location.requestPermission = () =>
+    Promise.reject(new Error('No activity is attached'));
+
+  await renderApp(context);
+
+  expect(screen.getByTestId('beach-row')).toBeOnTheScreen();
+  warn.mockRestore();
+});
+
 test('an unanswered prompt never times out', async () => {
   await renderWithLocationMode('unanswered');
 

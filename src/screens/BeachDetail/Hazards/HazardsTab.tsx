@@ -5,6 +5,7 @@ import { StateMessage } from '../../../components/StateMessage';
 import type { BeachSummary } from '../../../domain/beach';
 import { listStandingHazards } from '../../../domain/beachFeatures';
 import {
+  getHighestRank,
   getReopeningMs,
   listActiveReports,
 } from '../../../domain/hazardReports';
@@ -31,6 +32,10 @@ export const HazardsTab = observer(function HazardsTab({
   const reports = useClockValue((nowMs) =>
     listActiveReports(detail.reports, nowMs),
   );
+  // A tapped pin can have a report whose text has not been fetched.
+  const hasReports = useClockValue(
+    (nowMs) => getHighestRank(summary.activeReports, nowMs) !== null,
+  );
   const reopeningMs = useClockValue(
     (nowMs) =>
       beach &&
@@ -40,12 +45,10 @@ export const HazardsTab = observer(function HazardsTab({
 
   return (
     <>
-      {nearestPatrolledBeach && (
-        <AlternativeBeachCard
-          beach={summary}
-          alternative={nearestPatrolledBeach}
-        />
-      )}
+      <AlternativeBeachCard
+        beach={summary}
+        alternative={nearestPatrolledBeach}
+      />
       {reopeningMs !== null && (
         <Notice
           icon="lock-open-variant-outline"
@@ -59,13 +62,13 @@ export const HazardsTab = observer(function HazardsTab({
       {beach === null && (
         <DetailPlaceholder failure={resource.failure} onRetry={onRetry} />
       )}
-      {beach !== null && reports.length === 0 && (
+      {beach !== null && !hasReports && (
         <StateMessage
           isCompact
           icon="binoculars"
           timeOfDay="day"
           title="No hazard reports"
-          text="Hazards can exist without a report. Check the flags, the signs and the water before you go in."
+          text="Hazards can exist without a report. Check the flags, signs and water first."
         />
       )}
       {standingHazards.length > 0 && (

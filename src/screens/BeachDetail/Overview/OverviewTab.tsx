@@ -2,7 +2,6 @@ import { observer } from 'mobx-react-lite';
 import type { BeachSummary } from '../../../domain/beach';
 import type { LocalDate } from '../../../domain/localTime';
 import type { BeachDetailStore } from '../../../stores/BeachDetailStore';
-import { AlternativeBeachCard } from '../components/AlternativeBeachCard';
 import { DetailPlaceholder } from '../components/DetailPlaceholder';
 import { ConditionsTeaser } from '../Conditions/ConditionsTeaser';
 import { FacilitiesCard } from './FacilitiesCard';
@@ -25,15 +24,9 @@ export const OverviewTab = observer(function OverviewTab({
   onOpenConditions,
   onRetry,
 }: Props) {
-  const { beach, nearestPatrolledBeach } = detail;
+  const { beach } = detail;
   return (
     <>
-      {nearestPatrolledBeach && (
-        <AlternativeBeachCard
-          beach={summary}
-          alternative={nearestPatrolledBeach}
-        />
-      )}
       <PatrolCard summary={summary} detail={detail} date={date} />
       {beach === null ? (
         <DetailPlaceholder

@@ -15,6 +15,7 @@ import { PATROL_TITLES } from '../../../domain/patrolLabels';
 import { useClockValue } from '../../../hooks/useClockValue';
 import type { BeachDetailStore } from '../../../stores/BeachDetailStore';
 import { spacing } from '../../../theme';
+import { AlternativeBeachCard } from '../components/AlternativeBeachCard';
 import { SourceNote } from '../components/SourceNote';
 import { ChosenDayPatrol } from './ChosenDayPatrol';
 import { PatrolWeek } from './PatrolWeek';
@@ -87,6 +88,11 @@ export const PatrolCard = observer(function PatrolCard({
   return (
     <Card testID="patrol-card">
       <PatrolHeadline status={status} />
+      <AlternativeBeachCard
+        beach={summary}
+        alternative={detail.nearestPatrolledBeach}
+        style={styles.alternative}
+      />
       {beach && date !== undefined && (
         <ChosenDayPatrol
           beach={beach}
@@ -108,4 +114,9 @@ export const PatrolCard = observer(function PatrolCard({
 const styles = StyleSheet.create({
   headline: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   headlineText: { flex: 1 },
+  alternative: {
+    marginHorizontal: -spacing.xs,
+    paddingLeft: spacing.md,
+    paddingRight: spacing.xs,
+  },
 });

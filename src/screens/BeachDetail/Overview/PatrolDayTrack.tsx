@@ -32,7 +32,7 @@ export function PatrolDayTrack({
     nowHour !== null && firstHour <= nowHour && nowHour <= lastHour;
 
   return (
-    <View style={styles.track}>
+    <View testID="patrol-track" style={styles.track}>
       {(providers.length > 0 ? providers : [null]).map((provider) => (
         <View
           key={provider}

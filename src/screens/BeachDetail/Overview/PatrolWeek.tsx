@@ -9,6 +9,7 @@ import { getForeignAbbreviation } from '../../../domain/timeLabels';
 import { useClockValue } from '../../../hooks/useClockValue';
 import { radius, spacing, useTheme } from '../../../theme';
 import { PatrolDayTrack, PROVIDER_COLORS } from './PatrolDayTrack';
+import { useColumnWidth } from './useColumnWidth';
 
 const ROW_HEIGHT = 26;
 /** The tracks cover at least these hours, and more for a longer patrol. */
@@ -25,6 +26,8 @@ export const PatrolWeek = observer(function PatrolWeek({
     nowHour: getLocalHour(beach.zone, nowMs),
     abbreviation: getForeignAbbreviation(beach.zone, nowMs),
   }));
+  const weekdayColumn = useColumnWidth();
+  const hoursColumn = useColumnWidth();
   const days = listPatrolDays(beach, today);
   const bars = days.flatMap((day) => day.bars);
   const hours = [
@@ -44,7 +47,11 @@ export const PatrolWeek = observer(function PatrolWeek({
             aria-label={`${day.weekday}: ${day.description}`}
             style={styles.day}
           >
-            <Text variant="captionStrong" style={styles.weekday}>
+            <Text
+              variant="captionStrong"
+              onLayout={weekdayColumn.onCellLayout}
+              style={{ minWidth: weekdayColumn.minWidth }}
+            >
               {day.weekday}
             </Text>
             <PatrolDayTrack
@@ -53,7 +60,12 @@ export const PatrolWeek = observer(function PatrolWeek({
               lastHour={Math.max(...hours)}
               nowHour={day.date === today ? nowHour : null}
             />
-            <Text variant="caption" color="textSecondary" style={styles.hours}>
+            <Text
+              variant="caption"
+              color="textSecondary"
+              onLayout={hoursColumn.onCellLayout}
+              style={[styles.hours, { minWidth: hoursColumn.minWidth }]}
+            >
               {day.lines.join('\n')}
             </Text>
           </View>
@@ -89,10 +101,9 @@ const styles = StyleSheet.create({
     minHeight: ROW_HEIGHT,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.sm,
+    gap: spacing.md,
   },
-  weekday: { minWidth: 46 },
-  hours: { minWidth: 118, flexShrink: 1, textAlign: 'right' },
+  hours: { flexShrink: 1, textAlign: 'right' },
   legend: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.lg },
   legendItem: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   dot: { width: 9, height: 9, borderRadius: radius.pill },

@@ -1,5 +1,5 @@
 import { observer } from 'mobx-react-lite';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { Icon } from '../../../components/Icon';
 import { PatrolFlagIcon } from '../../../components/PatrolFlag';
 import { Text } from '../../../components/Text';
@@ -13,26 +13,28 @@ import { radius, spacing, useTheme } from '../../../theme';
 
 interface Props {
   beach: BeachSummary;
-  alternative: BeachSummary;
+  alternative: BeachSummary | null;
+  style?: StyleProp<ViewStyle>;
 }
 
 /** Offers `alternative` while its flags go up sooner than those of `beach`. */
 export const AlternativeBeachCard = observer(function AlternativeBeachCard({
   beach,
   alternative,
+  style,
 }: Props) {
   const { colors } = useTheme();
   const openBeach = useOpenBeach();
-  const isOffered = useClockValue((nowMs) =>
-    isBetterPatrolled(alternative, beach, nowMs),
+  const status = useClockValue((nowMs) =>
+    alternative && isBetterPatrolled(alternative, beach, nowMs)
+      ? getBeachStatus(alternative, nowMs)
+      : null,
   );
-  const { hasFlags, patrolText } = useClockValue((nowMs) =>
-    getBeachStatus(alternative, nowMs),
-  );
-  if (!isOffered) {
+  if (alternative === null || status === null) {
     return null;
   }
 
+  const { hasFlags, patrolText } = status;
   const color = hasFlags ? 'patrolled' : 'notice';
   const backgroundColor = hasFlags ? colors.patrolledFill : colors.noticeFill;
   const eyebrow = hasFlags
@@ -45,7 +47,7 @@ export const AlternativeBeachCard = observer(function AlternativeBeachCard({
     <Touchable
       label={`${eyebrow}: ${title}. ${patrolText}`}
       onPress={() => openBeach(alternative)}
-      style={[styles.card, { backgroundColor }]}
+      style={[styles.card, { backgroundColor }, style]}
     >
       {hasFlags ? (
         <PatrolFlagIcon size={26} />

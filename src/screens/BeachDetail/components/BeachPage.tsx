@@ -1,6 +1,7 @@
 import { observer } from 'mobx-react-lite';
 import { Animated, StyleSheet, View } from 'react-native';
 import { HeaderBar } from '../../../components/HeaderBar';
+import { Notice } from '../../../components/Notice';
 import { PullToRefresh } from '../../../components/PullToRefresh';
 import { Screen, screenContentStyle } from '../../../components/Screen';
 import { StaleDataNotice } from '../../../components/StaleDataNotice';
@@ -78,7 +79,9 @@ export const BeachPage = observer(function BeachPage({
         onScroll={header.onScroll}
         scrollEventThrottle={16}
         stickyHeaderIndices={[STICKY_TABS_INDEX]}
-        refreshControl={<PullToRefresh refresh={refresh} />}
+        refreshControl={
+          <PullToRefresh refresh={refresh} tintColor={brandColors.onHeader} />
+        }
       >
         <View onLayout={header.onHeaderLayout}>
           <View onLayout={header.onTitleLayout}>
@@ -101,6 +104,12 @@ export const BeachPage = observer(function BeachPage({
               failure={failure}
               fetchedAtMs={snapshot.fetchedAtMs}
               onRetry={refresh}
+            />
+          )}
+          {snapshot === null && failure !== null && (
+            <Notice
+              icon="cloud-alert-outline"
+              title="Hazards and closures could not be checked"
             />
           )}
           {tab === 'overview' && (

@@ -7,7 +7,7 @@ import { getTimeOfDay } from '../../../domain/timeOfDay';
 import { useClockValue } from '../../../hooks/useClockValue';
 import { useNativeComponents } from '../../../hooks/useNativeComponents';
 
-const STATUS_BAR_SHADE = ['rgba(7, 32, 42, 0.4)', 'rgba(7, 32, 42, 0)'];
+const STATUS_BAR_SHADE = ['rgba(7, 32, 42, 0.55)', 'rgba(7, 32, 42, 0)'];
 
 interface Props {
   beach: BeachSummary;

@@ -9,10 +9,13 @@ import { brandColors, spacing } from '../../../theme';
 
 export const MIN_TITLE_HEIGHT = 160;
 
-/** Dark enough for white text over pale sand or any photo. */
-const TITLE_SHADE = [0, 0.5, 0.72, 0.84].map(
-  (alpha) => `rgba(7, 38, 48, ${alpha})`,
-);
+function buildShade(...alphas: number[]): string[] {
+  return alphas.map((alpha) => `rgba(7, 38, 48, ${alpha})`);
+}
+
+/** Dark enough for any number of lines of white text over a white photo. */
+const TEXT_SHADE = buildShade(0.52, 0.74, 0.86);
+const FADE_SHADE = buildShade(0, 0.1, 0.32, 0.52);
 
 export const BeachTitle = observer(function BeachTitle({
   beach,
@@ -21,17 +24,18 @@ export const BeachTitle = observer(function BeachTitle({
 }) {
   const { Gradient } = useNativeComponents();
   const distanceKm = useCore().location.getDistanceKm(beach);
-  const facts = [
+  const areaAndDistance = [
     formatArea(beach),
     distanceKm === null ? null : formatDistance(distanceKm),
-    // Non-breaking spaces keep the coordinates on one line.
-    formatCoordinates(beach).replaceAll(' ', '\u00A0'),
   ];
 
   return (
     <View style={styles.frame}>
+      <View style={styles.fade}>
+        <Gradient colors={FADE_SHADE} />
+      </View>
       <View style={styles.text}>
-        <Gradient colors={TITLE_SHADE} />
+        <Gradient colors={TEXT_SHADE} />
         <Text
           variant="display"
           role="heading"
@@ -40,9 +44,14 @@ export const BeachTitle = observer(function BeachTitle({
         >
           {beach.name}
         </Text>
-        <Text variant="caption" color={brandColors.onHeader}>
-          {facts.filter(Boolean).join(' · ')}
-        </Text>
+        <View style={styles.facts}>
+          <Text variant="caption" color={brandColors.onHeader}>
+            {areaAndDistance.filter(Boolean).join(' · ')}
+          </Text>
+          <Text variant="caption" color={brandColors.onHeader}>
+            {formatCoordinates(beach)}
+          </Text>
+        </View>
       </View>
     </View>
   );
@@ -50,9 +59,7 @@ export const BeachTitle = observer(function BeachTitle({
 
 const styles = StyleSheet.create({
   frame: { minHeight: MIN_TITLE_HEIGHT, justifyContent: 'flex-end' },
-  text: {
-    paddingHorizontal: spacing.lg,
-    paddingTop: spacing.xl,
-    paddingBottom: spacing.md,
-  },
+  fade: { height: 36 },
+  text: { paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
+  facts: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.md },
 });

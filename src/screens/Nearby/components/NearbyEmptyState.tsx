@@ -18,12 +18,13 @@ export const NearbyEmptyState = observer(function NearbyEmptyState() {
   const { nearby, core } = useStores();
   const navigation = useNavigation();
   const { status, fix } = core.location;
-  const hasBeaches = nearby.nearestBeach !== null;
+  const isLocating = status === 'idle' || status === 'locating';
+  const hasBeaches = nearby.listedBeaches.length > 0;
 
-  if (fix === null && status !== 'idle' && status !== 'locating') {
+  if (fix === null && !hasBeaches && !isLocating) {
     return <MissingLocationState />;
   }
-  if (fix === null || nearby.isPending) {
+  if (nearby.isPending) {
     return (
       <Skeleton label="Loading beaches">
         {!hasBeaches && (
@@ -54,8 +55,8 @@ export const NearbyEmptyState = observer(function NearbyEmptyState() {
         isCompact
         icon="flag-off-outline"
         title={
-          nearby.failure === null
-            ? `No patrols within ${NEARBY_RADIUS_KM} km for the rest of today`
+          nearby.failure === null && fix !== null
+            ? `No open beach within ${NEARBY_RADIUS_KM} km lists a patrol for the rest of today`
             : 'None of your last list is patrolled today'
         }
         text="No flags means no one is watching the water."

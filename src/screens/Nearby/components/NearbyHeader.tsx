@@ -18,7 +18,10 @@ import { NearestPatrolCard } from './NearestPatrolCard';
 /** Beyond this, the nearest beach's area no longer says where the user is. */
 const LOCAL_AREA_RADIUS_KM = 5;
 
-function describeSurroundings(nearestBeach: NearbyBeach): string {
+function describeSurroundings(nearestBeach: NearbyBeach | null): string {
+  if (nearestBeach === null) {
+    return 'Beaches from your last list';
+  }
   return nearestBeach.distanceKm <= LOCAL_AREA_RADIUS_KM
     ? `Beaches around ${formatArea(nearestBeach)}`
     : `Beaches within ${NEARBY_RADIUS_KM} km of you`;
@@ -26,9 +29,9 @@ function describeSurroundings(nearestBeach: NearbyBeach): string {
 
 export const NearbyHeader = observer(function NearbyHeader() {
   const { nearby } = useStores();
-  const { nearestBeach, snapshot } = nearby;
+  const { listedBeaches, nearestBeach, fetchedAtMs } = nearby;
 
-  if (nearestBeach === null || snapshot === null) {
+  if (listedBeaches.length === 0 || fetchedAtMs === null) {
     return <ScreenTitle title="Nearby" />;
   }
   return (
@@ -39,7 +42,7 @@ export const NearbyHeader = observer(function NearbyHeader() {
       />
       <StaleDataNotice
         failure={nearby.failure}
-        fetchedAtMs={snapshot.fetchedAtMs}
+        fetchedAtMs={fetchedAtMs}
         onRetry={() => nearby.refresh()}
       />
       <LocationNotice />

@@ -119,8 +119,14 @@ function NoPatrolCard(): JSX.Element {
 }
 
 export const NearestPatrolCard = observer(function NearestPatrolCard() {
-  const beach = useStores().nearby.nearestPatrolledBeach;
-  return beach ? <BeachCard beach={beach} /> : <NoPatrolCard />;
+  const { nearby, core } = useStores();
+  const beach = nearby.nearestPatrolledBeach;
+  if (beach) {
+    return <BeachCard beach={beach} />;
+  }
+  // Only a current response for the current fix covers the whole radius.
+  const isListComplete = core.location.fix !== null && nearby.failure === null;
+  return isListComplete ? <NoPatrolCard /> : null;
 });
 
 const styles = StyleSheet.create({
