@@ -35,9 +35,9 @@ export function DateTimePicker(props: DateTimePickerProps): JSX.Element {
             max={maximumDate && getPickedDate(maximumDate)}
             style={INPUT_STYLE}
             onChange={({ target }) => {
-              const { date, time } = { ...fields, [mode]: target.value };
+              const picked = { ...fields, [mode]: target.value };
               if (target.validity.valid) {
-                setDraft(toPickerValue(date, time));
+                setDraft(toPickerValue(picked.date, picked.time));
               }
             }}
           />
