@@ -17,9 +17,9 @@ class TcpProxy:
         return self.server.sockets[0].getsockname()[1]
 
     def set_state(self, state):
-        """`state` is "up", "down" (connections close) or "frozen" (bytes are discarded)."""
+        """Set "up", "down" (closes), "frozen" (drops bytes) or "half-open" (drops the close)."""
         self.state = state
-        if state != "frozen":
+        if state in ("up", "down"):
             for writer in self.writers:
                 writer.close()
 
@@ -36,10 +36,11 @@ class TcpProxy:
     async def copy_stream(self, reader, writer):
         try:
             while self.state != "down" and (data := await reader.read(65536)):
-                if self.state == "up":
+                if self.state in ("up", "half-open"):
                     writer.write(data)
         finally:
-            writer.close()
+            if self.state != "half-open":
+                writer.close()
 
     async def stop_listening(self):
         self.set_state("down")

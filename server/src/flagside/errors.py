@@ -20,10 +20,12 @@ logger = logging.getLogger(__name__)
 MAX_FIELD_ERROR_COUNT = 20
 # HTTPStatus names these differently in different Python versions.
 HTTP_ERROR_CODES = {413: "content_too_large", 422: "invalid_request"}
-DATABASE_OUTAGE_ERRORS = (
+OUTAGE_ERRORS = (
     OSError,
     sqlalchemy_errors.OperationalError,
     sqlalchemy_errors.InterfaceError,
+    # asyncpg's error for a connection that the server ended between two statements.
+    sqlalchemy_errors.InternalError,
     sqlalchemy_errors.TimeoutError,
 )
 
@@ -95,20 +97,24 @@ async def handle_http_error(_request: Request, error: HTTPException) -> JSONResp
     return build_error_response(error.status_code, code, error.detail, headers=error.headers)
 
 
+def get_field_name(detail: Mapping[str, Any]) -> str:
+    source, *path = detail["loc"]
+    # For malformed JSON, the path is a character offset.
+    return ".".join(map(str, path)) if path and detail["type"] != "json_invalid" else str(source)
+
+
 async def handle_validation_error(_request: Request, error: RequestValidationError) -> JSONResponse:
     # The input is not echoed: it can hold a position, or a NaN that JSON cannot encode.
     fields = [
-        FieldError(
-            name=".".join(map(str, detail["loc"][1:] or detail["loc"])), message=detail["msg"]
-        )
+        FieldError(name=get_field_name(detail), message=detail["msg"])
         for detail in error.errors()[:MAX_FIELD_ERROR_COUNT]
     ]
     message = "; ".join(f"{field.name}: {field.message}" for field in fields)
     return build_error_response(HTTPStatus.UNPROCESSABLE_ENTITY, "invalid_request", message, fields)
 
 
-async def handle_database_outage(_request: Request, error: Exception) -> JSONResponse:
-    logger.warning("The database is unavailable: %s", type(error).__name__)
+async def handle_outage(_request: Request, error: Exception) -> JSONResponse:
+    logger.warning("The database or the photo directory is unavailable: %s", type(error).__name__)
     return build_error_response(
         HTTPStatus.SERVICE_UNAVAILABLE,
         "service_unavailable",
@@ -128,6 +134,6 @@ def register_error_handlers(app: FastAPI) -> None:
     app.exception_handler(DomainError)(handle_domain_error)
     app.exception_handler(HTTPException)(handle_http_error)
     app.exception_handler(RequestValidationError)(handle_validation_error)
-    for error_class in DATABASE_OUTAGE_ERRORS:
-        app.exception_handler(error_class)(handle_database_outage)
+    for error_class in OUTAGE_ERRORS:
+        app.exception_handler(error_class)(handle_outage)
     app.exception_handler(Exception)(handle_unexpected_error)

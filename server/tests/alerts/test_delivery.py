@@ -1,5 +1,7 @@
 import asyncio
 
+import pytest
+
 from flagside.alerts.outbox import BATCH_SIZE, record_beach_changes
 from flagside.beaches.merging import merge_beaches
 from tests.builders import NOW
@@ -24,7 +26,7 @@ async def test_repeated_follows_imports_and_tasks_send_one_alert(
 
     await flush_events()
 
-    assert await follower.receive_events() == ["alert r1:closure"]
+    assert await follower.receive_events() == ["alert r1:closure:1"]
 
 
 async def test_info_report_sends_no_alert(publisher, follower, flush_events):
@@ -41,7 +43,7 @@ async def test_report_raised_to_major_sends_one_alert(publisher, follower, flush
 
     await flush_events()
 
-    assert await follower.receive_events() == ["alert r1:major"]
+    assert await follower.receive_events() == ["alert r1:major:2"]
 
 
 async def test_escalation_to_closure_replaces_the_major_alert(
@@ -53,7 +55,7 @@ async def test_escalation_to_closure_replaces_the_major_alert(
 
     await flush_events()
 
-    expected = ["alert r1:major", "alertWithdrawn r1:major", "alert r1:closure"]
+    expected = ["alert r1:major:1", "alertWithdrawn r1:major:1", "alert r1:closure:2"]
     assert await follower.receive_events() == expected
 
 
@@ -73,7 +75,7 @@ async def test_report_that_expires_before_delivery_sends_no_alert(
 
     await flush_events()
 
-    assert "alert r1:closure" not in await follower.receive_events()
+    assert "alert r1:closure:1" not in await follower.receive_events()
 
 
 async def test_report_lifted_before_delivery_sends_no_alert(publisher, follower, flush_events):
@@ -82,7 +84,7 @@ async def test_report_lifted_before_delivery_sends_no_alert(publisher, follower,
 
     await flush_events()
 
-    assert "alert r1:closure" not in await follower.receive_events()
+    assert "alert r1:closure:1" not in await follower.receive_events()
 
 
 async def test_lift_withdraws_the_alert(publisher, follower, run_task, flush_events):
@@ -92,16 +94,50 @@ async def test_lift_withdraws_the_alert(publisher, follower, run_task, flush_eve
 
     await flush_events()
 
-    assert await follower.receive_events() == ["alert r1:closure", "alertWithdrawn r1:closure"]
+    assert await follower.receive_events() == ["alert r1:closure:1", "alertWithdrawn r1:closure:1"]
 
 
-async def test_level_restored_before_delivery_is_not_withdrawn(publisher, follower, flush_events):
+async def test_level_restored_before_delivery_alerts_once(publisher, follower, flush_events):
     for revision, severity in enumerate(("major", "info", "major"), start=1):
         await publisher.publish_report(type="rip", severity=severity, revision=revision)
 
     await flush_events()
 
-    assert await follower.receive_events() == ["alert r1:major"]
+    events = await follower.receive_events()
+    assert [event for event in events if event.startswith("alert ")] == ["alert r1:major:3"]
+
+
+async def test_closure_extended_after_its_expiry_alerts_again(
+    publisher, follower, clock, run_task, flush_events
+):
+    await publisher.publish_report(expiresAt=format_time(hours=1))
+    await run_task()
+    clock.advance_time(hours=2)
+    await publisher.publish_report(revision=2, expiresAt=format_time(hours=3))
+
+    await flush_events()
+
+    assert await follower.receive_events() == ["alert r1:closure:1", "alert r1:closure:2"]
+    assert await follower.list_alert_keys() == ["r1:closure:2"]
+
+
+@pytest.mark.parametrize("severity", ["info", "major"])
+async def test_closure_restored_after_a_downgrade_alerts_again(
+    publisher, follower, run_task, flush_events, severity
+):
+    for revision, report_type in enumerate(("closure", "shark", "closure"), start=1):
+        await publisher.publish_report(revision=revision, type=report_type, severity=severity)
+        await run_task()
+
+    await flush_events()
+
+    assert (await follower.receive_events())[-1] == "alert r1:closure:3"
+
+
+async def test_delivery_without_an_alert_requests_no_mail(publisher, run_task):
+    await publisher.publish_report(type="rip", severity="info")
+
+    assert await run_task() == 0
 
 
 async def test_watcher_that_does_not_follow_gets_only_the_change(
@@ -152,7 +188,7 @@ async def test_follower_and_watcher_of_a_merged_id_still_get_events(
 
     await flush_events()
 
-    assert await device.receive_events() == ["alert r1:closure", "beachChanged old-bondi"]
+    assert await device.receive_events() == ["alert r1:closure:1", "beachChanged old-bondi"]
 
 
 async def test_one_run_delivers_more_than_one_batch(publisher, follower, database, flush_events):
@@ -162,4 +198,4 @@ async def test_one_run_delivers_more_than_one_batch(publisher, follower, databas
 
     await flush_events()
 
-    assert await follower.receive_events() == ["alert r1:closure"]
+    assert await follower.receive_events() == ["alert r1:closure:1"]

@@ -41,11 +41,11 @@ async def test_worker_killed_mid_delivery_loses_and_repeats_no_alert(
         cwd=SERVER_DIRECTORY,
     )
     assert await worker.wait() == -signal.SIGKILL
-    assert (await follower.receive_type("alert"))["alert"]["key"] == "r1:closure"
+    assert (await follower.receive_type("alert"))["alert"]["key"] == "r1:closure:1"
 
     await flush_events()
 
-    assert await follower.receive_events() == ["alert r2:closure"]
+    assert await follower.receive_events() == ["alert r2:closure:1"]
 
 
 @pytest.mark.parametrize("redis_state", ["down", "frozen"])
@@ -58,7 +58,7 @@ async def test_report_published_without_redis_is_readable_at_once(
     response = await publisher.publish_report()
 
     assert response.status_code == 200
-    assert await device.list_alert_keys() == ["r1:closure"]
+    assert await device.list_alert_keys() == ["r1:closure:1"]
 
 
 @pytest.mark.parametrize("redis_state", ["down", "frozen"])
@@ -74,7 +74,7 @@ async def test_report_published_without_redis_is_sent_once_after_recovery(
     await follower.receive_type("catchUp")
     await flush_events()
 
-    assert await follower.receive_events() == ["alert r1:closure"]
+    assert await follower.receive_events() == ["alert r1:closure:1"]
 
 
 async def test_alert_sent_while_the_api_resubscribes_is_recovered_by_catch_up(
@@ -89,7 +89,7 @@ async def test_alert_sent_while_the_api_resubscribes_is_recovered_by_catch_up(
     redis_proxy.set_state("up")
 
     assert await follower.receive_message() == {"type": "catchUp"}
-    assert await follower.list_alert_keys() == ["r1:closure"]
+    assert await follower.list_alert_keys() == ["r1:closure:1"]
     await flush_events()
     assert await follower.receive_events() == []
 
@@ -120,4 +120,4 @@ async def test_subscriber_survives_a_malformed_event(publisher, follower, settin
 
     await flush_events()
 
-    assert await follower.receive_events() == ["alert r1:closure"]
+    assert await follower.receive_events() == ["alert r1:closure:1"]

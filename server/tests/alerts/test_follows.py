@@ -25,7 +25,7 @@ async def test_device_that_was_offline_reads_the_alert(publisher, device):
 
     assert await device.list_alerts() == [
         {
-            "key": "r1:closure",
+            "key": "r1:closure:1",
             "reportId": "r1",
             "level": "closure",
             "beachId": "bondi-beach",
@@ -45,7 +45,7 @@ async def test_only_closures_and_major_reports_are_alerts(publisher, device):
     await publisher.publish_report("r2", type="shark", severity="major")
     await publisher.publish_report("r3", type="rip", severity="info")
 
-    assert await device.list_alert_keys() == ["r1:closure", "r2:major"]
+    assert await device.list_alert_keys() == ["r1:closure:1", "r2:major:1"]
 
 
 async def test_alert_ends_at_its_expiry(publisher, device, clock):
@@ -83,7 +83,7 @@ async def test_follow_repeated_after_a_lost_response_is_stored_once(publisher, d
     responses = await asyncio.gather(device.follow_beach(), device.follow_beach())
 
     assert [response.status_code for response in responses] == [204, 204]
-    assert await device.list_alert_keys() == ["r1:closure"]
+    assert await device.list_alert_keys() == ["r1:closure:1"]
 
 
 async def test_unfollow_ends_the_alerts_of_that_device_only(publisher, device, client):
@@ -95,7 +95,7 @@ async def test_unfollow_ends_the_alerts_of_that_device_only(publisher, device, c
     await device.unfollow_beach()
 
     assert await device.list_alerts() == []
-    assert await other_device.list_alert_keys() == ["r1:closure"]
+    assert await other_device.list_alert_keys() == ["r1:closure:1"]
 
 
 async def test_follow_of_an_unknown_beach_is_not_found(device):
@@ -148,7 +148,7 @@ async def test_either_id_of_a_merged_beach_unfollows(
     await rows.add_alias("old-bondi")
     await store_follows(rows, device, [followed_id])
     await publisher.publish_report()
-    assert await device.list_alert_keys() == ["r1:closure"]
+    assert await device.list_alert_keys() == ["r1:closure:1"]
 
     await device.unfollow_beach(unfollowed_id)
 
@@ -161,4 +161,4 @@ async def test_alias_can_be_followed(publisher, device, rows):
 
     await device.follow_beach("old-bondi")
 
-    assert await device.list_alert_keys() == ["r1:closure"]
+    assert await device.list_alert_keys() == ["r1:closure:1"]

@@ -66,8 +66,8 @@ async def test_closure_is_mailed_to_the_operators_in_local_time(publisher, messa
     ]
 
 
-async def test_each_level_of_a_report_is_mailed_once(publisher, messages, send_mail):
-    states = [("rip", "info"), ("rip", "major"), ("rip", "major"), ("closure", "major")] * 2
+async def test_each_change_to_an_alerting_level_is_mailed_once(publisher, messages, send_mail):
+    states = [("rip", "info"), ("rip", "major"), ("rip", "major"), ("closure", "major")]
     for revision, (report_type, severity) in enumerate(states, start=1):
         await publisher.publish_report(revision=revision, type=report_type, severity=severity)
 
@@ -84,6 +84,39 @@ async def test_line_break_in_a_beach_name_adds_no_header(publisher, rows, messag
     await send_mail()
 
     assert list_subjects(messages) == ["Beach closed: Bondi X-Extra: 1"]
+
+
+async def test_closure_extended_after_its_expiry_is_mailed_again(
+    publisher, clock, messages, send_mail
+):
+    await publisher.publish_report(expiresAt=format_time(hours=1))
+    await send_mail()
+    clock.advance_time(hours=2)
+    await publisher.publish_report(revision=2)
+
+    await send_mail()
+
+    assert list_subjects(messages) == ["Beach closed: Bondi Beach"] * 2
+
+
+@pytest.mark.parametrize("name", ["=?utf-8?q?Open?=", "Baie de l'Été " * 12 + "Beach"])
+async def test_subject_holds_the_beach_name_unchanged(publisher, rows, messages, send_mail, name):
+    await rows.execute(update(Beach).values(name=name))
+    await publisher.publish_report()
+
+    await send_mail()
+
+    assert list_subjects(messages) == [f"Beach closed: {name}"]
+
+
+async def test_mail_that_cannot_be_built_blocks_no_later_mail(publisher, rows, messages, send_mail):
+    await publisher.publish_report(beachId=await rows.add_beach("other", timezone="Unknown/Zone"))
+    await publisher.publish_report("r2")
+
+    await send_mail()
+    await send_mail()
+
+    assert list_subjects(messages) == ["Beach closed: Bondi Beach"]
 
 
 async def test_failed_mail_is_retried_after_a_delay(
@@ -117,7 +150,7 @@ async def test_frozen_smtp_server_blocks_no_write_alert_or_second_task(
     await send_mail()
     await flush_events()
 
-    assert "alert r1:closure" in await follower.receive_events()
+    assert "alert r1:closure:2" in await follower.receive_events()
     assert not blocked_task.done()
     smtp_proxy.set_state("down")
     await blocked_task

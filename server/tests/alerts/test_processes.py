@@ -9,6 +9,7 @@ from types import SimpleNamespace
 import httpx
 import pytest
 from websockets.asyncio.client import connect
+from websockets.frames import Frame, Opcode
 
 from dev.databases import get_redis_url
 from dev.mail_server import start_mail_server
@@ -97,7 +98,7 @@ async def receive_alert_keys(devices):
 async def test_closure_reaches_the_followers_on_every_api_process(followers):
     await publish_closure(followers[0])
 
-    assert await receive_alert_keys(followers) == ["r1:closure"] * API_COUNT
+    assert await receive_alert_keys(followers) == ["r1:closure:1"] * API_COUNT
 
 
 async def test_worker_mails_the_closure(followers, stack):
@@ -119,7 +120,7 @@ async def test_scheduler_delivers_an_alert_whose_task_was_never_enqueued(followe
     async with database.begin() as connection:
         await publish_report(connection, "r1", publication, now)
 
-    assert await receive_alert_keys(followers) == ["r1:closure"] * API_COUNT
+    assert await receive_alert_keys(followers) == ["r1:closure:1"] * API_COUNT
 
 
 async def test_oversized_socket_message_closes_the_socket(followers):
@@ -129,6 +130,19 @@ async def test_oversized_socket_message_closes_the_socket(followers):
     await asyncio.wait_for(socket.wait_closed(), TIMEOUT_S)
 
     assert socket.close_code == 1009
+
+
+async def test_socket_closed_with_a_queued_frame_logs_no_error(followers, stack):
+    socket = followers[0].socket
+    messages = ('{"type": "hello", "pushId": null, "beachIds": []}', " " * (64 * 1024 + 1))
+    frames = (Frame(Opcode.TEXT, message.encode()).serialize(mask=True) for message in messages)
+
+    # In one write, both arrive before the server answers the first.
+    socket.transport.write(b"".join(frames))
+    await asyncio.wait_for(socket.wait_closed(), TIMEOUT_S)
+    await followers[0].list_alerts()
+
+    assert "Exception in ASGI application" not in stack.log_path.read_text()
 
 
 async def test_logs_hold_no_push_id_or_key(followers, stack):

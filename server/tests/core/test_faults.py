@@ -3,6 +3,7 @@
 import asyncio
 
 import pytest
+from sqlalchemy import func, select
 
 from dev.databases import get_redis_url
 from flagside.middleware.rate_limit import BATCH_SIZE
@@ -73,6 +74,16 @@ async def test_restart_between_requests_fails_no_request(app, client, postgres_p
     await wait_until(is_closed)
     postgres_proxy.set_state("up")
     assert (await get_nearby(client)).status_code == 200
+
+
+async def test_connection_ended_between_statements_gives_503(app, client, postgres_proxy, database):
+    async with app.state.database.connect() as connection:
+        backend_id = await connection.scalar(select(func.pg_backend_pid()))
+    postgres_proxy.set_state("half-open")
+    async with database.connect() as connection:
+        await connection.execute(select(func.pg_terminate_backend(backend_id, 10_000)))
+
+    assert (await get_nearby(client)).status_code == 503
 
 
 @pytest.mark.parametrize("state", ["down", "frozen"])

@@ -133,3 +133,11 @@ def test_logged_traceback_omits_exception_messages():
     text = RedactingFormatter().formatException((ValueError, error_info.value, error_info.tb))
     assert "ValueError" in text
     assert str(BONDI["lat"]) not in text
+
+
+def test_logged_traceback_names_the_members_and_causes_of_a_group():
+    member = LookupError("private")
+    member.__cause__ = TimeoutError("private")
+    group = ExceptionGroup("private", [member])
+    text = RedactingFormatter().formatException((ExceptionGroup, group, None))
+    assert text.split("'")[1::2] == ["TimeoutError", "LookupError", "ExceptionGroup"]

@@ -54,6 +54,34 @@ async def test_photo_is_rotated_upright_and_reduced(publisher, client):
     assert Image.open(BytesIO((await download_photo(client, response)).content)).size == (800, 1600)
 
 
+@pytest.mark.parametrize(
+    ("mode", "colour", "expected_level"),
+    [("RGBA", (0, 0, 0, 0), 255), ("I;16", 128 * 256, 128)],
+    ids=["transparent", "16-bit"],
+)
+async def test_png_keeps_its_visible_colour(publisher, client, mode, colour, expected_level):
+    response = await publisher.attach_photo(encode_image((2000, 8), "PNG", colour, mode))
+
+    image = Image.open(BytesIO((await download_photo(client, response)).content))
+    assert image.getpixel((0, 0)) == (expected_level,) * 3
+
+
+async def test_photo_of_a_lifted_report_is_not_served(publisher, client):
+    attached = await publisher.attach_photo(encode_image())
+
+    await publisher.lift_report()
+
+    assert (await download_photo(client, attached)).status_code == 404
+
+
+async def test_file_that_no_report_names_is_not_served(publisher, client, settings):
+    await publisher.attach_photo(encode_image())
+    file_name = f"{'0' * 64}.jpg"
+    (settings.photo_directory / file_name).write_bytes(encode_image())
+
+    assert (await client.get(f"/hazard-photos/{file_name}")).status_code == 404
+
+
 async def test_beach_lists_the_photo_after_a_report_update(publisher, client):
     photo_url = (await publisher.attach_photo(encode_image())).json()["photoUrl"]
 
@@ -107,9 +135,12 @@ async def test_removal_keeps_the_same_photo_on_another_report(publisher, client)
         b"",
         b"<svg xmlns='http://www.w3.org/2000/svg'/>",
         encode_image((400, 400))[:-600],
+        encode_image((400, 400), "PNG")[:-600],
+        encode_image((400, 400), "WEBP")[:-100],
         encode_image(image_format="GIF"),
+        encode_image((10_000, 1), "PNG"),
     ],
-    ids=["empty", "svg", "truncated", "gif"],
+    ids=["empty", "svg", "truncated-jpeg", "truncated-png", "truncated-webp", "gif", "one-row"],
 )
 async def test_invalid_image_is_refused_and_keeps_the_stored_photo(publisher, client, content):
     attached = await publisher.attach_photo(encode_image())

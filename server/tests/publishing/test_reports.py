@@ -1,10 +1,18 @@
 import asyncio
 
 import pytest
-from sqlalchemy import event, func, select
+from sqlalchemy import event, func, select, text
 
 from flagside.alerts.models import OutboxEvent
-from tests.publishing.publisher import format_time
+from flagside.beaches.merging import merge_beaches
+from tests.alerts.support import wait_until
+from tests.builders import NOW
+from tests.publishing.publisher import AUTHORIZATION, format_time
+
+IS_BLOCKING_STATEMENT = text(
+    "SELECT count(*) > 0 FROM pg_locks WHERE pg_backend_pid() = ANY(pg_blocking_pids(pid))"
+    " AND NOT granted"
+)
 
 
 async def get_beach(client):
@@ -96,6 +104,38 @@ async def test_report_for_an_alias_is_stored_on_the_current_beach(publisher, row
     response = await publisher.publish_report(beachId="old-bondi")
 
     assert response.json()["beachId"] == "bondi-beach"
+
+
+@pytest.mark.parametrize("report_id", ["r1", "new"])
+async def test_report_published_during_a_merge_is_stored_on_the_kept_beach(
+    publisher, rows, database, report_id
+):
+    await publisher.publish_report(beachId=await rows.add_beach("old-bondi"))
+
+    async with database.begin() as connection:
+        await merge_beaches(connection, "bondi-beach", "old-bondi", now=NOW)
+        request = asyncio.create_task(
+            publisher.publish_report(report_id, beachId="old-bondi", revision=2)
+        )
+        await wait_until(lambda: connection.scalar(IS_BLOCKING_STATEMENT))
+
+    report = (await request).json()
+    assert (report["beachId"], report["revision"]) == ("bondi-beach", 2)
+
+
+@pytest.mark.parametrize("report_id", ["%FF", "a%0Ab"])
+async def test_report_id_outside_the_pattern_is_refused(publisher, report_id):
+    response = await publisher.publish_report(report_id)
+
+    assert response.json()["error"]["fields"][0]["name"] == "reportId"
+
+
+async def test_malformed_json_names_the_body(publisher):
+    headers = AUTHORIZATION | {"Content-Type": "application/json"}
+
+    response = await publisher.client.put("/publishing/reports/r1", headers=headers, content="{")
+
+    assert response.json()["error"]["fields"][0]["name"] == "body"
 
 
 async def test_report_for_an_unknown_beach_is_not_found(publisher):

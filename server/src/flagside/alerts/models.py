@@ -1,7 +1,7 @@
 from datetime import datetime
 from enum import StrEnum
 
-from sqlalchemy import BigInteger, ForeignKey, Identity, Index, func, text
+from sqlalchemy import BigInteger, ForeignKey, Identity, Index, func
 from sqlalchemy.orm import Mapped, mapped_column
 
 from flagside.database import Base
@@ -26,7 +26,7 @@ class Follow(Base):
 class OutboxEvent(Base):
     """A committed change that is not yet delivered.
 
-    With `report_id` and `level`, that alert started or ended. Without, the beach's data changed.
+    With `report_id` and `alert_key`, that alert started or ended. Without, the beach changed.
     """
 
     __tablename__ = "outbox_events"
@@ -34,26 +34,17 @@ class OutboxEvent(Base):
     id: Mapped[int] = mapped_column(BigInteger, Identity(), primary_key=True)
     beach_id: Mapped[str]
     report_id: Mapped[str | None]
-    level: Mapped[str | None]
+    alert_key: Mapped[str | None]
 
 
 class OperatorNotice(Base):
-    """The operators' mail for one alert. The row stays, so that the alert is mailed once."""
+    """An alert that is not yet mailed to the operators."""
 
     __tablename__ = "operator_notices"
-    __table_args__ = (
-        Index(
-            "ix_operator_notices_pending",
-            "created_at",
-            postgresql_where=text("completed_at IS NULL"),
-        ),
-    )
 
-    report_id: Mapped[str] = mapped_column(
-        ForeignKey(HazardReport.id, ondelete="CASCADE"), primary_key=True
-    )
-    level: Mapped[str] = mapped_column(primary_key=True)
+    alert_key: Mapped[str] = mapped_column(primary_key=True)
+    report_id: Mapped[str] = mapped_column(ForeignKey(HazardReport.id, ondelete="CASCADE"))
+    level: Mapped[str]
     created_at: Mapped[datetime] = mapped_column(server_default=func.now())
     failure_count: Mapped[int] = mapped_column(server_default="0")
     retry_at: Mapped[datetime | None]
-    completed_at: Mapped[datetime | None]

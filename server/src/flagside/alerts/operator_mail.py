@@ -2,13 +2,12 @@
 
 import logging
 from datetime import datetime, timedelta
+from email.header import Header
 from typing import Any
 from zoneinfo import ZoneInfo
 
-from aiosmtplib import SMTPException
 from fastapi_mail import ConnectionConfig, FastMail, MessageSchema, MessageType
-from fastapi_mail.errors import ConnectionErrors
-from sqlalchemy import Row, func, or_, select, update
+from sqlalchemy import Row, delete, func, or_, select, update
 from sqlalchemy.ext.asyncio import AsyncConnection
 
 from flagside.alerts.models import AlertLevel, OperatorNotice
@@ -26,10 +25,13 @@ FIRST_RETRY_DELAY_S = 30
 MAX_RETRY_DELAY_S = 3600
 HEADLINES = {AlertLevel.CLOSURE: "Beach closed", AlertLevel.MAJOR: "Major hazard"}
 
+NoticeRow = Row[*tuple[Any, ...]]
+
 # One task sends at a time, so a slow SMTP server cannot take the threads that deliver alerts.
 TRY_LOCK_STATEMENT = select(func.pg_try_advisory_xact_lock(func.hashtext("operator_mail")))
 NEXT_NOTICE_STATEMENT = (
     select(
+        OperatorNotice.alert_key,
         OperatorNotice.report_id,
         OperatorNotice.level,
         OperatorNotice.failure_count,
@@ -45,10 +47,7 @@ NEXT_NOTICE_STATEMENT = (
     )
     .join_from(OperatorNotice, HazardReport)
     .join(Beach)
-    .where(
-        OperatorNotice.completed_at.is_(None),
-        or_(OperatorNotice.retry_at.is_(None), OperatorNotice.retry_at <= NOW),
-    )
+    .where(or_(OperatorNotice.retry_at.is_(None), OperatorNotice.retry_at <= NOW))
     .order_by(OperatorNotice.created_at)
     .limit(1)
 )
@@ -71,7 +70,7 @@ def create_mailer(settings: AlertSettings) -> FastMail:
     )
 
 
-def build_body(notice: Row[*tuple[Any, ...]]) -> str:
+def build_body(notice: NoticeRow) -> str:
     timezone = ZoneInfo(notice.timezone)
     instants = {
         "Reported": notice.reported_at,
@@ -92,39 +91,31 @@ def build_body(notice: Row[*tuple[Any, ...]]) -> str:
     return "\n".join(lines)
 
 
-def build_message(notice: Row[*tuple[Any, ...]], recipients: list[str]) -> MessageSchema:
-    subject = f"{HEADLINES[notice.level]}: {notice.name}"
+def build_message(notice: NoticeRow, recipients: list[str]) -> MessageSchema:
+    subject = " ".join(f"{HEADLINES[notice.level]}: {notice.name}".split())
     return MessageSchema(
         recipients=recipients,
-        # A line break in a beach name would otherwise end the header.
-        subject=" ".join(subject.split()),
+        # Unencoded, a name that holds "=?" would be decoded by the mail client.
+        subject=Header(subject, "utf-8", header_name="Subject").encode(),
         body=build_body(notice),
         subtype=MessageType.plain,
     )
 
 
-async def update_notice(
-    connection: AsyncConnection, notice: Row[*tuple[Any, ...]], **values: object
-) -> None:
-    await connection.execute(
-        update(OperatorNotice)
-        .where(OperatorNotice.report_id == notice.report_id, OperatorNotice.level == notice.level)
-        .values(values)
-    )
-
-
 async def process_notice(
     connection: AsyncConnection,
-    notice: Row[*tuple[Any, ...]],
+    notice: NoticeRow,
     settings: AlertSettings,
     now: datetime,
 ) -> bool:
-    """Send `notice` or schedule its retry. Return whether it is complete."""
+    """Send and delete `notice`, or schedule its retry. Return whether it was deleted."""
+    is_notice = OperatorNotice.alert_key == notice.alert_key
     try:
         if settings.operator_emails:
             message = build_message(notice, settings.operator_emails)
             await create_mailer(settings).send_message(message)
-    except (ConnectionErrors, SMTPException) as error:
+    except Exception as error:
+        # Whatever the cause, the delay stops this notice from blocking the later ones.
         delay_s = min(FIRST_RETRY_DELAY_S * 2**notice.failure_count, MAX_RETRY_DELAY_S)
         logger.warning(
             "Mail for report_id=%r failed with %s; retrying in %d s",
@@ -133,11 +124,10 @@ async def process_notice(
             delay_s,
         )
         retry_at = now + timedelta(seconds=delay_s)
-        await update_notice(
-            connection, notice, failure_count=notice.failure_count + 1, retry_at=retry_at
-        )
+        values = {"failure_count": notice.failure_count + 1, "retry_at": retry_at}
+        await connection.execute(update(OperatorNotice).where(is_notice).values(values))
         return False
-    await update_notice(connection, notice, completed_at=now)
+    await connection.execute(delete(OperatorNotice).where(is_notice))
     return True
 
 

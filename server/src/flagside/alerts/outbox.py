@@ -4,8 +4,7 @@ from collections.abc import Iterable
 from datetime import datetime
 from typing import Any
 
-from sqlalchemy import Row, delete, select, text
-from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy import Row, delete, insert, select, text
 from sqlalchemy.ext.asyncio import AsyncConnection
 
 from flagside.alerts.models import OperatorNotice, OutboxEvent
@@ -16,7 +15,6 @@ from flagside.alerts.schemas import (
     AlertWithdrawnMessage,
     BeachChangedMessage,
     Event,
-    build_alert_key,
 )
 from flagside.clock import Clock
 from flagside.database import Database
@@ -35,26 +33,19 @@ async def record_beach_changes(connection: AsyncConnection, beach_ids: Iterable[
         await connection.execute(insert(OutboxEvent), rows)
 
 
-async def record_level_change(
-    connection: AsyncConnection,
-    beach_id: str,
-    report_id: str,
-    previous_level: str | None,
-    level: str | None,
+async def record_alert_change(
+    connection: AsyncConnection, beach_id: str, report_id: str, alert_key: str
 ) -> None:
-    """Record the end of the alert at `previous_level` and the start of the one at `level`."""
-    if level == previous_level:
-        return
-    rows = [
-        {"beach_id": beach_id, "report_id": report_id, "level": changed_level}
-        for changed_level in (previous_level, level)
-        if changed_level is not None
-    ]
-    await connection.execute(insert(OutboxEvent), rows)
-    if level is not None:
-        await connection.execute(
-            insert(OperatorNotice).values(report_id=report_id, level=level).on_conflict_do_nothing()
-        )
+    """Record that the alert with `alert_key` started or ended."""
+    event = {"beach_id": beach_id, "report_id": report_id, "alert_key": alert_key}
+    await connection.execute(insert(OutboxEvent), event)
+
+
+async def record_operator_notice(
+    connection: AsyncConnection, report_id: str, alert_key: str, level: str
+) -> None:
+    notice = {"report_id": report_id, "alert_key": alert_key, "level": level}
+    await connection.execute(insert(OperatorNotice), notice)
 
 
 async def build_event(
@@ -64,29 +55,36 @@ async def build_event(
     if row.report_id is None:
         return BeachChangedMessage(beach_id=row.beach_id)
     alert = await find_report_alert(connection, row.report_id, now)
-    if alert is not None and alert.level == row.level:
+    if alert is not None and alert.key == row.alert_key:
         return AlertMessage(alert=alert)
-    return AlertWithdrawnMessage(
-        key=build_alert_key(row.report_id, row.level),
-        report_id=row.report_id,
-        beach_id=row.beach_id,
-    )
+    return AlertWithdrawnMessage(key=row.alert_key, report_id=row.report_id, beach_id=row.beach_id)
 
 
-async def deliver_batch(connection: AsyncConnection, sender: PushSender, now: datetime) -> int:
+async def deliver_batch(
+    connection: AsyncConnection, sender: PushSender, now: datetime
+) -> list[Event]:
     await connection.execute(LIMIT_IDLE_TIME_STATEMENT)
     rows = (await connection.execute(LOCK_BATCH_STATEMENT)).all()
+    events = []
     for row in rows:
-        await sender.send_event(await build_event(connection, row, now))
+        event = await build_event(connection, row, now)
+        await sender.send_event(event)
+        events.append(event)
     await connection.execute(
         delete(OutboxEvent).where(OutboxEvent.id.in_([row.id for row in rows]))
     )
-    return len(rows)
+    return events
 
 
-async def deliver_events(database: Database, sender: PushSender, clock: Clock) -> None:
-    """Send every stored event, oldest first. A failure leaves its batch for the next run."""
-    event_count = BATCH_SIZE
-    while event_count == BATCH_SIZE:
+async def deliver_events(database: Database, sender: PushSender, clock: Clock) -> int:
+    """Send every stored event, oldest first, and return the number of alerts among them.
+
+    A failure leaves its batch for the next run.
+    """
+    alert_count = 0
+    while True:
         async with database.begin() as connection:
-            event_count = await deliver_batch(connection, sender, clock.now())
+            events = await deliver_batch(connection, sender, clock.now())
+        alert_count += sum(isinstance(event, AlertMessage) for event in events)
+        if len(events) < BATCH_SIZE:
+            return alert_count

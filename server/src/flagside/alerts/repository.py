@@ -1,13 +1,12 @@
 """Reads alerts, which are derived from the active hazard reports."""
 
 from datetime import datetime
-from typing import Any
 
-from sqlalchemy import LargeBinary, Row, bindparam, case, null, select
+from sqlalchemy import LargeBinary, Text, bindparam, case, cast, null, select
 from sqlalchemy.ext.asyncio import AsyncConnection
 
 from flagside.alerts.models import AlertLevel, Follow
-from flagside.alerts.schemas import Alert, build_alert_key
+from flagside.alerts.schemas import Alert
 from flagside.beaches.expressions import build_current_id
 from flagside.beaches.models import Beach
 from flagside.hazards.expressions import IS_ALERTING, IS_CLOSURE, IS_REPORT_ACTIVE
@@ -19,9 +18,12 @@ ALERT_LEVEL = case(
     (IS_CLOSURE, AlertLevel.CLOSURE.value),
     (IS_ALERTING, AlertLevel.MAJOR.value),
 )
+# With the revision, a beach that closes again under the same report alerts again.
+ALERT_KEY = HazardReport.id + ":" + ALERT_LEVEL + ":" + cast(HazardReport.alert_revision, Text)
 
 ACTIVE_ALERTS_STATEMENT = (
     select(
+        ALERT_KEY.label("key"),
         HazardReport.id.label("report_id"),
         ALERT_LEVEL.label("level"),
         HazardReport.beach_id,
@@ -43,15 +45,11 @@ DEVICE_ALERTS_STATEMENT = ACTIVE_ALERTS_STATEMENT.where(
 REPORT_ALERT_STATEMENT = ACTIVE_ALERTS_STATEMENT.where(HazardReport.id == bindparam("report_id"))
 
 
-def build_alert(row: Row[*tuple[Any, ...]]) -> Alert:
-    return Alert(key=build_alert_key(row.report_id, row.level), **row._asdict())
-
-
 async def list_device_alerts(
     connection: AsyncConnection, device_key: bytes, now: datetime
 ) -> list[Alert]:
     rows = await connection.execute(DEVICE_ALERTS_STATEMENT, {"device_key": device_key, "now": now})
-    return [build_alert(row) for row in rows]
+    return [Alert(**row._asdict()) for row in rows]
 
 
 async def find_report_alert(
@@ -59,4 +57,4 @@ async def find_report_alert(
 ) -> Alert | None:
     result = await connection.execute(REPORT_ALERT_STATEMENT, {"report_id": report_id, "now": now})
     row = result.one_or_none()
-    return None if row is None else build_alert(row)
+    return None if row is None else Alert(**row._asdict())

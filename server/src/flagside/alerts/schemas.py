@@ -17,14 +17,10 @@ WatchedBeachIds = Annotated[
 ]
 
 
-def build_alert_key(report_id: str, level: str) -> str:
-    return f"{report_id}:{level}"
-
-
 class Alert(Schema):
     """An active closure or major report, with what its notification shows."""
 
-    key: str = Field(description="`<reportId>:<level>`. Show each key once.")
+    key: str = Field(description="Changes when the report alerts again. Show each key once.")
     report_id: str
     level: AlertLevel
     beach_id: str

@@ -98,7 +98,11 @@ class SocketSession:
     async def _send_frames(self, connection: Connection) -> None:
         while True:
             for frame in await connection.dequeue_frames():
-                await self._websocket.send_text(frame)
+                try:
+                    await self._websocket.send_text(frame)
+                except RuntimeError as error:
+                    # Uvicorn has closed the socket, as after an oversized message.
+                    raise WebSocketDisconnect from error
 
     async def _queue_heartbeats(self, connection: Connection) -> None:
         while True:

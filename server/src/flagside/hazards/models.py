@@ -43,5 +43,7 @@ class HazardReport(Base):
     reported_at: Mapped[datetime]
     expires_at: Mapped[datetime | None]
     revision: Mapped[int] = mapped_column(BigInteger, server_default="1")
+    # The revision at which the report reached its current alert level.
+    alert_revision: Mapped[int] = mapped_column(BigInteger, server_default="1")
     lifted_at: Mapped[datetime | None]
-    photo_file_name: Mapped[str | None]
+    photo_file_name: Mapped[str | None] = mapped_column(index=True)

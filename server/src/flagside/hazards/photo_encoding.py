@@ -14,13 +14,13 @@ JPEG_QUALITY = 82
 
 
 def decode_photo(upload: BinaryIO) -> Image.Image:
-    """Return the upright RGB image, at most `MAX_SIDE_PX` on a side."""
+    """Return the upright RGBA image, at most `MAX_SIDE_PX` on a side."""
     size_error = InvalidFieldError("photo", f"must be at most {MAX_MEGAPIXELS} megapixels")
     try:
         with Image.open(upload, formats=ACCEPTED_FORMATS) as image:
             if image.width * image.height <= MAX_MEGAPIXELS * 1_000_000:
                 image.thumbnail((MAX_SIDE_PX, MAX_SIDE_PX))
-                return ImageOps.exif_transpose(image).convert("RGB")
+                return convert_to_rgba(ImageOps.exif_transpose(image))
     except Image.DecompressionBombError as error:
         raise size_error from error
     except Exception as error:
@@ -29,10 +29,21 @@ def decode_photo(upload: BinaryIO) -> Image.Image:
     raise size_error
 
 
+def convert_to_rgba(image: Image.Image) -> Image.Image:
+    if image.mode == "I;16":
+        # Pillow's conversion clips 16-bit grey to white.
+        image = image.point(lambda level: level / 256)
+    return image.convert("RGBA")
+
+
 def encode_photo(upload: BinaryIO) -> bytes:
-    """Re-encode `upload` without metadata, which can hold the photographer's position."""
+    """Copy the visible pixels of `upload`, and no metadata, which can hold a position."""
     image = decode_photo(upload)
-    image.info.clear()
+    if 0 in image.size:
+        raise InvalidFieldError("photo", f"must have an aspect ratio of at most {MAX_SIDE_PX}:1")
+    # Dropping the alpha channel would reveal what was erased from the photo.
+    canvas = Image.new("RGB", image.size, "white")
+    canvas.paste(image, mask=image)
     output = BytesIO()
-    image.save(output, "JPEG", quality=JPEG_QUALITY)
+    canvas.save(output, "JPEG", quality=JPEG_QUALITY)
     return output.getvalue()

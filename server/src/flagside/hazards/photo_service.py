@@ -2,11 +2,26 @@
 
 from datetime import datetime
 
+from sqlalchemy import bindparam, exists, select
+
 from flagside.database import Database
+from flagside.hazards.expressions import IS_REPORT_ACTIVE
+from flagside.hazards.models import HazardReport
 from flagside.hazards.photo_store import PhotoStore, build_file_name
 from flagside.hazards.write_repository import lock_report
 from flagside.hazards.write_schemas import PublishedReport
 from flagside.hazards.write_service import apply_change
+
+IS_PHOTO_ACTIVE_STATEMENT = select(
+    exists().where(HazardReport.photo_file_name == bindparam("file_name"), IS_REPORT_ACTIVE)
+)
+
+
+async def is_photo_active(database: Database, file_name: str, now: datetime) -> bool:
+    """Return False for an ended report's photo, and for a file that a failed write left behind."""
+    async with database.connect() as connection:
+        parameters = {"file_name": file_name, "now": now}
+        return bool(await connection.scalar(IS_PHOTO_ACTIVE_STATEMENT, parameters))
 
 
 async def set_report_photo(

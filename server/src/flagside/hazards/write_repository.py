@@ -1,4 +1,4 @@
-"""Locks and writes one report row. Each function returns the row as stored."""
+"""Locks and writes one report row."""
 
 from dataclasses import dataclass
 from datetime import datetime
@@ -8,7 +8,9 @@ from sqlalchemy import Row, select, update
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncConnection
 
-from flagside.alerts.repository import ALERT_LEVEL
+from flagside.alerts.repository import ALERT_KEY, ALERT_LEVEL
+from flagside.beaches.models import Beach
+from flagside.beaches.repository import resolve_beach_id
 from flagside.hazards.errors import ReportNotFoundError
 from flagside.hazards.expressions import REPORT_JSON
 from flagside.hazards.models import HazardReport
@@ -20,6 +22,7 @@ STORED_COLUMNS = (
     HazardReport.lifted_at,
     HazardReport.photo_file_name,
     ALERT_LEVEL.label("alert_level"),
+    ALERT_KEY.label("alert_key"),
 )
 
 
@@ -28,11 +31,22 @@ class StoredReport:
     report: PublishedReport
     photo_file_name: str | None
     alert_level: str | None
+    alert_key: str | None
 
 
 def build_stored_report(row: Row[*tuple[Any, ...]]) -> StoredReport:
     report = PublishedReport(**row.document, revision=row.revision, lifted_at=row.lifted_at)
-    return StoredReport(report, row.photo_file_name, row.alert_level)
+    return StoredReport(report, row.photo_file_name, row.alert_level, row.alert_key)
+
+
+async def lock_beach_id(connection: AsyncConnection, beach_id: str) -> str:
+    """Return the current id for `beach_id`. No merge can change it until the transaction ends."""
+    current_id = await resolve_beach_id(connection, beach_id)
+    statement = select(Beach.id).where(Beach.id == current_id)
+    # FOR KEY SHARE waits for a merge, but not for an import.
+    locked_id = await connection.scalar(statement.with_for_update(read=True, key_share=True))
+    # A merge that committed during the wait deleted the row and left an alias.
+    return locked_id or await lock_beach_id(connection, beach_id)
 
 
 async def insert_report(

@@ -5,8 +5,7 @@ from typing import Any
 
 from sqlalchemy.ext.asyncio import AsyncConnection
 
-from flagside.alerts.outbox import record_beach_changes, record_level_change
-from flagside.beaches.repository import resolve_beach_id
+from flagside.alerts.outbox import record_alert_change, record_beach_changes, record_operator_notice
 from flagside.errors import InvalidFieldError
 from flagside.hazards.errors import (
     ReportBeachConflictError,
@@ -16,6 +15,7 @@ from flagside.hazards.errors import (
 from flagside.hazards.write_repository import (
     StoredReport,
     insert_report,
+    lock_beach_id,
     lock_report,
     update_report,
 )
@@ -25,12 +25,16 @@ MAX_CLOCK_SKEW_MINUTES = 10
 
 
 async def record_events(
-    connection: AsyncConnection, stored: StoredReport, previous_level: str | None
+    connection: AsyncConnection, stored: StoredReport, previous_alert_key: str | None
 ) -> None:
     report = stored.report
-    await record_level_change(
-        connection, report.beach_id, report.id, previous_level, stored.alert_level
-    )
+    if stored.alert_key != previous_alert_key:
+        for alert_key in filter(None, (previous_alert_key, stored.alert_key)):
+            await record_alert_change(connection, report.beach_id, report.id, alert_key)
+        if stored.alert_key and stored.alert_level:
+            await record_operator_notice(
+                connection, report.id, stored.alert_key, stored.alert_level
+            )
     await record_beach_changes(connection, [report.beach_id])
 
 
@@ -38,8 +42,12 @@ async def apply_change(
     connection: AsyncConnection, previous: StoredReport, values: dict[str, Any], now: datetime
 ) -> PublishedReport:
     """Update the locked report `previous` with `values`, and record the events."""
-    stored = await update_report(connection, previous.report.id, values, now)
-    await record_events(connection, stored, previous.alert_level)
+    report_id = previous.report.id
+    stored = await update_report(connection, report_id, values, now)
+    if stored.alert_level != previous.alert_level:
+        alert_values = {"alert_revision": stored.report.revision}
+        stored = await update_report(connection, report_id, alert_values, now)
+    await record_events(connection, stored, previous.alert_key)
     return stored.report
 
 
@@ -50,7 +58,6 @@ def is_new_revision(report: PublishedReport, values: dict[str, Any]) -> bool:
     if values["revision"] < report.revision:
         return False
     if report.lifted_at is not None:
-        # Devices have already shown this report's keys, so reinstating it would be silent.
         raise ReportLiftedError(report.id)
     if values["revision"] > report.revision:
         return True
@@ -66,10 +73,10 @@ async def publish_report(
     if publication.reported_at > now + timedelta(minutes=MAX_CLOCK_SKEW_MINUTES):
         message = f"must be at most {MAX_CLOCK_SKEW_MINUTES} minutes after the current time"
         raise InvalidFieldError("reportedAt", message)
-    beach_id = await resolve_beach_id(connection, publication.beach_id)
+    beach_id = await lock_beach_id(connection, publication.beach_id)
     values = publication.model_dump(by_alias=False) | {"beach_id": beach_id}
     if inserted := await insert_report(connection, report_id, values, now):
-        await record_events(connection, inserted, previous_level=None)
+        await record_events(connection, inserted, previous_alert_key=None)
         return inserted.report
     previous = await lock_report(connection, report_id, now)
     if not is_new_revision(previous.report, values):

@@ -3,6 +3,7 @@ from typing import Annotated
 
 from fastapi import APIRouter, Depends, Path, UploadFile
 
+from flagside.beaches.record_types import RecordId
 from flagside.dependencies import CurrentTimeDep, DatabaseDep, SettingsDep
 from flagside.hazards import write_service
 from flagside.hazards.errors import PhotoStorageDisabledError
@@ -11,7 +12,6 @@ from flagside.hazards.photo_service import set_report_photo
 from flagside.hazards.photo_store import PhotoStore
 from flagside.hazards.write_schemas import PublishedReport, ReportLift, ReportPublication
 from flagside.publishing.authentication import PublisherRoute
-from flagside.schemas import Identifier
 
 MAX_PHOTO_REQUEST_BYTES = 10 * 1024 * 1024
 
@@ -25,7 +25,7 @@ async def get_photo_store(settings: SettingsDep) -> PhotoStore:
 
 
 PhotoStoreDep = Annotated[PhotoStore, Depends(get_photo_store)]
-ReportIdPath = Annotated[Identifier, Path(alias="reportId")]
+ReportIdPath = Annotated[RecordId, Path(alias="reportId")]
 
 
 @router.put("")

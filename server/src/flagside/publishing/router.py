@@ -8,7 +8,7 @@ from flagside.publishing.authentication import bearer_scheme
 
 
 async def schedule_delivery(request: Request, background_tasks: BackgroundTasks) -> None:
-    """Enqueue the tasks after a successful response, so that Redis cannot delay or fail a write."""
+    """Enqueue delivery after a successful response, so that Redis cannot delay or fail a write."""
     background_tasks.add_task(enqueue_delivery, request.app.state.task_queue)
 
 

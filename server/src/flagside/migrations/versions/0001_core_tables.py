@@ -133,8 +133,9 @@ def create_hazard_reports() -> None:
         sa.Column("reported_at", INSTANT, nullable=False),
         sa.Column("expires_at", INSTANT),
         sa.Column("revision", sa.BigInteger, nullable=False, server_default="1"),
+        sa.Column("alert_revision", sa.BigInteger, nullable=False, server_default="1"),
         sa.Column("lifted_at", INSTANT),
-        sa.Column("photo_file_name", sa.Text),
+        sa.Column("photo_file_name", sa.Text, index=True),
         sa.CheckConstraint("severity IN ('info', 'major')", name="severity"),
     )
     op.create_index(

@@ -21,27 +21,21 @@ def upgrade() -> None:
         sa.Column("id", sa.BigInteger, sa.Identity(), primary_key=True),
         sa.Column("beach_id", sa.Text, nullable=False),
         sa.Column("report_id", sa.Text),
-        sa.Column("level", sa.Text),
+        sa.Column("alert_key", sa.Text),
     )
     op.create_table(
         "operator_notices",
+        sa.Column("alert_key", sa.Text, primary_key=True),
         sa.Column(
             "report_id",
             sa.Text,
             sa.ForeignKey("hazard_reports.id", ondelete="CASCADE"),
-            primary_key=True,
+            nullable=False,
         ),
-        sa.Column("level", sa.Text, primary_key=True),
+        sa.Column("level", sa.Text, nullable=False),
         sa.Column("created_at", INSTANT, nullable=False, server_default=sa.func.now()),
         sa.Column("failure_count", sa.Integer, nullable=False, server_default="0"),
         sa.Column("retry_at", INSTANT),
-        sa.Column("completed_at", INSTANT),
-    )
-    op.create_index(
-        "ix_operator_notices_pending",
-        "operator_notices",
-        ["created_at"],
-        postgresql_where=sa.text("completed_at IS NULL"),
     )
 
 
