@@ -71,7 +71,10 @@ export class MapCameraStore {
    * also wait for its tiles, and pins must load when those do not.
    */
   trackChange(camera: MapCamera, isGesture: boolean): void {
-    this.isUserControlled ||= isGesture;
+    // Android does not report a double tap's zoom as a gesture.
+    const isUnrequestedZoom =
+      this.target === null && camera.zoom > this.current.zoom + 0.5;
+    this.isUserControlled ||= isGesture || isUnrequestedZoom;
     clearTimeout(this.settleTimeoutId);
     this.settleTimeoutId = setTimeout(
       () => this.settle(camera),

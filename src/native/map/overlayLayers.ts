@@ -16,9 +16,9 @@ export type OverlayLayer = { id: string; filter?: Expression } & (
  */
 export type OverlayLayers = Record<'user' | 'pins' | 'labels', OverlayLayer[]>;
 
-export const CLUSTER_RADIUS = 34;
+export const CLUSTER_RADIUS = 44;
 /** Above this zoom every beach has its own pin. */
-export const CLUSTER_MAX_ZOOM = 13;
+export const CLUSTER_MAX_ZOOM = 12;
 /** A cluster stays neutral, but must not hide a closure or a major hazard. */
 export const CLUSTER_PROPERTIES = {
   alertCount: [
@@ -156,6 +156,18 @@ function buildLabelLayers(colors: MapColors): OverlayLayer[] {
         textHaloColor: colors.labelHalo,
         textHaloWidth: 1.2,
         symbolSortKey: ['-', 0, ['get', 'drawOrder']],
+      },
+    },
+    {
+      // Upper layers are placed first, so these keep names off other pins.
+      id: 'pin-footprints',
+      type: 'symbol',
+      filter: IS_PIN,
+      style: {
+        iconImage: ['get', 'kind'],
+        iconSize: scaleIfSelected(0.8),
+        iconOpacity: 0,
+        iconAllowOverlap: true,
       },
     },
     {

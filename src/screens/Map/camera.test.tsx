@@ -79,6 +79,16 @@ describe('the opening view', () => {
     expect(listPinIds()).toEqual(['cottesloe']);
   });
 
+  test('is not widened again after a double tap into open water', async () => {
+    await renderMapWithLocation('denied');
+    const camera = { lat: -40, lng: 130, zoom: 8 };
+
+    await applyChange(() => getMapProps().onCameraChange(camera, false));
+    await finishWidening();
+
+    expect(getMapProps().targetCamera).toBeNull();
+  });
+
   test('notes an approximate fix', async () => {
     await renderMapWithLocation('approximate');
 

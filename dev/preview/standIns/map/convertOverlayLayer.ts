@@ -4,7 +4,7 @@ import type { OverlayLayer } from '../../../../src/native/map/overlayLayers';
 /** With no `glyphs` URL, MapLibre reads this as a CSS font: see labelFont.css. */
 export const LABEL_FONT = 'Map Label';
 
-const PAINT_PROPERTY_PATTERN = /^circle-|-color$|-halo-/;
+const PAINT_PROPERTY_PATTERN = /^circle-|-(color|opacity)$|-halo-/;
 
 function toKebabCase(name: string): string {
   return name.replace(/[A-Z]/g, (letter) => `-${letter.toLowerCase()}`);
