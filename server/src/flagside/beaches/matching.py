@@ -6,7 +6,7 @@ from collections.abc import Iterable, Iterator, Mapping, Sequence
 from dataclasses import dataclass
 from itertools import product
 
-from flagside.beaches.name_keys import build_name_keys
+from flagside.beaches.name_keys import MAX_SIMILAR_NAME_RADIUS_KM, build_name_keys
 from flagside.geometry import compute_distance_km
 
 PIECE_RADIUS_KM = 2.5
@@ -128,5 +128,6 @@ class BeachIndex:
         neighbours = self._similar_name_grid.find_neighbours(keys.list_similarity_keys(), record)
         for beach in neighbours - namesakes:
             distance_km = compute_distance_km(position, (beach.lat, beach.lng))
-            if keys.is_similar(build_name_keys(beach.name), distance_km):
+            is_in_range = distance_km <= MAX_SIMILAR_NAME_RADIUS_KM
+            if is_in_range and keys.is_similar(build_name_keys(beach.name), distance_km):
                 yield Match(True, distance_km, beach.id)

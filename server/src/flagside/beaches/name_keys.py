@@ -17,6 +17,7 @@ SMALL_BEACH_RADIUS_KM = 2.0
 MISSPELLING_RADIUS_KM = 1.5
 QUALIFIED_NAME_RADIUS_KM = 0.6
 DIRECTION_RADIUS_KM = 0.3
+MAX_SIMILAR_NAME_RADIUS_KM = SHORT_FORM_RADIUS_KM
 
 # Admits one wrong letter in a word of seven or more, or one missing letter in a shorter word.
 MIN_WORD_SIMILARITY = 0.85
@@ -96,9 +97,14 @@ def build_name_keys(name: str) -> NameKeys:
 
 
 def _build_stems(words: Sequence[str]) -> tuple[str, ...]:
-    """Fold "Shelley" with "Shelly", "Gordons" with "Gordon", and "North X" with "X North"."""
-    ordered_words = sorted(words, key=lambda word: word in COMPASS_WORDS)
-    return tuple(re.sub(r"(?<=..)s$|e(?=ys?$)|([a-z])(?=\1)", "", word) for word in ordered_words)
+    """Stem `words`, compass words last, so that "North X" equals "X North"."""
+    return tuple(map(_build_stem, sorted(words, key=lambda word: word in COMPASS_WORDS)))
+
+
+@lru_cache(maxsize=16_384)
+def _build_stem(word: str) -> str:
+    """Fold "shelley" with "shelly", and "gordons" with "gordon"."""
+    return re.sub(r"(?<=..)s$|e(?=ys?$)|([a-z])(?=\1)", "", word)
 
 
 def _build_key(words: Sequence[str]) -> str:
