@@ -72,6 +72,12 @@ describe('on Android', () => {
     ]);
   });
 
+  test('the best accuracy keeps GPS on for longer than a cold start', async () => {
+    const { geolocation, service } = setUp([FINE], POSITION);
+    await service.getCurrentFix('best');
+    expect(getRequestOptions(geolocation)[0].timeout).toBeGreaterThan(30_000);
+  });
+
   test('the best accuracy does not use GPS under an approximate grant', async () => {
     const { geolocation, service } = setUp([COARSE], POSITION);
     await service.getCurrentFix('best');

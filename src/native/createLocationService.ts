@@ -32,10 +32,14 @@ const ANDROID_NETWORK_TIMEOUT_MS = 6_000;
 const ANDROID_GPS_TIMEOUT_MS = 12_000;
 const SINGLE_REQUEST_TIMEOUT_MS = 18_000;
 
+// With no signal, a receiver needs over 30 seconds without interruption for its
+// first fix. This outlasts LocationStore's timeout, so a later request gets it.
+const SATELLITE_TIMEOUT_MS = 40_000;
+
 const SATELLITE_FIX_OPTIONS: GeolocationOptions = {
   enableHighAccuracy: true,
   maximumAge: 0,
-  timeout: SINGLE_REQUEST_TIMEOUT_MS,
+  timeout: SATELLITE_TIMEOUT_MS,
 };
 
 function toLocatedResult(position: GeolocationResponse): LocationResult {

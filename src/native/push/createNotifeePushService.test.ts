@@ -21,6 +21,7 @@ function createService({
     getInitialNotification: async () =>
       initialNotification && { notification: initialNotification },
     getNotificationSettings: jest.fn(),
+    requestPermission: jest.fn(async () => ({ authorizationStatus: 1 })),
     isChannelBlocked: jest.fn(),
     createChannel: jest.fn(),
     displayNotification: jest.fn(),
@@ -61,6 +62,21 @@ test.each([
     notifee.isChannelBlocked.mockResolvedValue(isBlocked);
 
     expect(await push.getPermission()).toBe(expected);
+  },
+);
+
+test.each([
+  [-1, 1],
+  [0, 1],
+  [1, 0],
+])(
+  'with authorizationStatus=%i, requestPermission asks the system %i times',
+  async (authorizationStatus, expectedCount) => {
+    const { notifee, push } = createService();
+    notifee.getNotificationSettings.mockResolvedValue({ authorizationStatus });
+
+    expect(await push.requestPermission()).toBe('granted');
+    expect(notifee.requestPermission).toHaveBeenCalledTimes(expectedCount);
   },
 );
 

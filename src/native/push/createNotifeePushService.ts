@@ -102,13 +102,21 @@ export function createNotifeePushService({
     return isBlocked ? 'denied' : 'granted';
   }
 
+  const getPermission = (): Promise<PushPermission> =>
+    notifee.getNotificationSettings().then(toPermission);
+
   notifee.onForegroundEvent(handleEvent);
   notifee.onBackgroundEvent(handleEvent);
 
   return {
     getPushId,
-    getPermission: () => notifee.getNotificationSettings().then(toPermission),
-    requestPermission: () => notifee.requestPermission().then(toPermission),
+    getPermission,
+    async requestPermission() {
+      // On Android a request can pause the activity, even if it shows no prompt.
+      return (await getPermission()) === 'granted'
+        ? 'granted'
+        : notifee.requestPermission().then(toPermission);
+    },
     async showNotification(notification) {
       await notifee.createChannel(ALERT_CHANNEL);
       await notifee.displayNotification(
