@@ -9,6 +9,7 @@ from flagside.conditions import repository
 from flagside.conditions.cells import get_grid_cell
 from flagside.conditions.endpoints import Endpoint
 from flagside.conditions.entries import CacheEntry, CacheKey
+from flagside.conditions.quota import compute_call_limit
 from tests.builders import BONDI, NOW
 from tests.conditions.provider_stub import FORECAST_PATH, MARINE_PATH, Reply, build_hourly_body
 
@@ -199,6 +200,25 @@ async def test_spent_budget_stops_calls_until_the_next_utc_day(
     clock.advance_time(minutes=elapsed_minutes)
 
     assert (await get_conditions("manly-beach"))["forecast"]["status"] == expected_status
+
+
+@pytest.mark.parametrize("forecast_settings", [{"forecast_daily_call_budget": 12}])
+async def test_burst_of_new_cells_leaves_budget_for_later_in_the_day(rows, clock, get_conditions):
+    clock.advance_time(hours=1)
+    beach_ids = [await rows.add_beach(f"beach-{index}", lat=-20 - index) for index in range(6)]
+    burst = [(await get_conditions(beach_id))["forecast"]["status"] for beach_id in beach_ids]
+
+    clock.advance_time(hours=8)
+
+    assert burst == ["ok"] * 3 + ["error"] * 3
+    assert (await get_conditions())["forecast"]["status"] == "ok"
+
+
+@pytest.mark.parametrize(
+    ("time", "expected_limit"), [("00:00:00", 4500), ("12:00:00", 6750), ("23:59:59", 9000)]
+)
+def test_call_limit_rises_to_the_budget(time, expected_limit):
+    assert compute_call_limit(9000, datetime.fromisoformat(f"2027-01-16T{time}Z")) == expected_limit
 
 
 async def test_expired_lease_of_a_dead_worker_is_taken_over(database, get_conditions):

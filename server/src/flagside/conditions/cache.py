@@ -76,8 +76,8 @@ class ForecastCache:
 
     async def _run_refresh(self, entry: CacheEntry) -> None:
         try:
-            daily_call_limit = self._settings.forecast_daily_call_budget
-            outcome = await self._refresher.refresh_entry(entry, daily_call_limit)
+            daily_call_budget = self._settings.forecast_daily_call_budget
+            outcome = await self._refresher.refresh_entry(entry, daily_call_budget)
             if outcome is RefreshOutcome.CLAIMED_BY_OTHER:
                 await self._wait_for_attempt(entry)
         except Exception:

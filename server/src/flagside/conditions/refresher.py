@@ -35,10 +35,10 @@ class Refresher:
     clock: Clock
     settings: ConditionsSettings
 
-    async def refresh_entry(self, entry: CacheEntry, daily_call_limit: int) -> RefreshOutcome:
+    async def refresh_entry(self, entry: CacheEntry, daily_call_budget: int) -> RefreshOutcome:
         """Call the provider for `entry`, under a lease and holding no database connection."""
         try:
-            if not await self._claim_call(entry, daily_call_limit):
+            if not await self._claim_call(entry, daily_call_budget):
                 return RefreshOutcome.CLAIMED_BY_OTHER
         except quota.CallRefusedError as error:
             logger.warning("Forecast call refused: %s", error)
@@ -53,13 +53,13 @@ class Refresher:
         await self._record_success(entry, data)
         return RefreshOutcome.SUCCEEDED
 
-    async def _claim_call(self, entry: CacheEntry, daily_call_limit: int) -> bool:
+    async def _claim_call(self, entry: CacheEntry, daily_call_budget: int) -> bool:
         now = self.clock.now()
         lease_duration = timedelta(seconds=self.settings.forecast_timeout_s) + LEASE_MARGIN
         async with self.database.begin() as connection:
             is_claimed = await repository.claim_lease(connection, entry, lease_duration, now)
             if is_claimed:
-                await quota.reserve_call(connection, entry.key.endpoint, daily_call_limit, now)
+                await quota.reserve_call(connection, entry.key.endpoint, daily_call_budget, now)
         return is_claimed
 
     async def _record_success(self, entry: CacheEntry, data: ProviderData) -> None:

@@ -18,12 +18,12 @@ from flagside.settings import Settings
 RUN_INTERVAL = timedelta(minutes=5)
 # Entries are refreshed this long before they expire, so that no request has to wait.
 LEAD_TIME = 2 * RUN_INTERVAL
-RECENT_VIEW_PERIOD = timedelta(hours=24)
-# A payload covers eight days and is refreshed for one day after its last view.
+RECENT_VIEW_PERIOD = timedelta(hours=6)
+# A payload covers eight days and is refreshed for RECENT_VIEW_PERIOD after its last view.
 RETENTION_PERIOD = timedelta(days=10)
 MAX_ENTRIES_PER_RUN = 200
 MAX_FAILURES_PER_ENDPOINT = 3
-# The rest of the daily budget is reserved for requests that find nothing cached.
+# The rest of the daily budget is reserved for requests.
 BUDGET_SHARE = 0.7
 
 
@@ -58,7 +58,7 @@ async def refresh_viewed_cells(settings: Settings, clock: Clock) -> None:
 
 async def _refresh_entries(refresher: Refresher, entries: list[CacheEntry]) -> None:
     """Refresh one entry at a time, until the next run is due. A failing endpoint is skipped."""
-    daily_call_limit = int(refresher.settings.forecast_daily_call_budget * BUDGET_SHARE)
+    daily_call_budget = int(refresher.settings.forecast_daily_call_budget * BUDGET_SHARE)
     deadline = refresher.clock.now() + RUN_INTERVAL
     failure_counts: Counter[Endpoint] = Counter()
     for entry in entries:
@@ -66,6 +66,6 @@ async def _refresh_entries(refresher: Refresher, entries: list[CacheEntry]) -> N
             return
         if failure_counts[entry.key.endpoint] >= MAX_FAILURES_PER_ENDPOINT:
             continue
-        outcome = await refresher.refresh_entry(entry, daily_call_limit)
+        outcome = await refresher.refresh_entry(entry, daily_call_budget)
         if outcome in (RefreshOutcome.FAILED, RefreshOutcome.REFUSED):
             failure_counts[entry.key.endpoint] += 1
