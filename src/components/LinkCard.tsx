@@ -1,6 +1,6 @@
 import type { JSX } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useIsTextCramped } from '../hooks/useIsTextCramped';
+import { useIsNarrowerThan } from '../hooks/useIsNarrowerThan';
 import { spacing } from '../theme';
 import { TouchableCard } from './Card';
 import { Icon } from './Icon';
@@ -16,14 +16,14 @@ interface Props {
 
 /** A card that opens another screen. */
 export function LinkCard({ icon, title, text, onPress }: Props): JSX.Element {
-  const isTextCramped = useIsTextCramped();
+  const isNarrow = useIsNarrowerThan('compact');
   return (
     <TouchableCard
       label={`${title}. ${text}`}
       onPress={onPress}
       style={styles.card}
     >
-      {!isTextCramped && icon}
+      {!isNarrow && icon}
       <View style={styles.body}>
         <Text variant="heading">{title}</Text>
         <Text variant="caption" color="textSecondary">

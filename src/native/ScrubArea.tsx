@@ -8,7 +8,8 @@ import type { ScrubAreaProps } from '../services/components/ScrubAreaProps';
 
 const DRAG_START_DISTANCE = 6;
 const SCROLL_START_DISTANCE = 10;
-const HOLD_DURATION_MS = 200;
+/** Longer than the pause between touching the screen and scrolling it. */
+const HOLD_DURATION_MS = 350;
 
 /**
  * Follows a finger that drags sideways or holds still. A vertical drag is left

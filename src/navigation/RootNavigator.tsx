@@ -35,7 +35,12 @@ export function RootNavigator(): JSX.Element {
           component={TabNavigator}
           options={{ title: 'Flagside' }}
         />
-        <Stack.Screen name="BeachDetail" component={BeachDetailScreen} />
+        <Stack.Screen
+          name="BeachDetail"
+          component={BeachDetailScreen}
+          // On iOS 26, a drag to the right on a chart would otherwise go back.
+          options={{ fullScreenGestureEnabled: false }}
+        />
         <Stack.Screen name="Article" component={ArticleScreen} />
         <Stack.Screen name="Emergency" component={EmergencyScreen} />
         <Stack.Screen name="About" component={AboutScreen} />

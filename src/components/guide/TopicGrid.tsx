@@ -2,7 +2,7 @@ import type { JSX } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import type { GuideArticle } from '../../api/generated';
-import { useIsTextCramped } from '../../hooks/useIsTextCramped';
+import { useIsNarrowerThan } from '../../hooks/useIsNarrowerThan';
 import { useNativeComponents } from '../../hooks/useNativeComponents';
 import { useOpenArticle } from '../../hooks/useOpenArticle';
 import { brandColors, radius, spacing } from '../../theme';
@@ -58,7 +58,7 @@ function TopicTile({ article, isFullWidth }: TileProps): JSX.Element {
 
 /** A tile for each article, which opens it. */
 export function TopicGrid({ articles }: { articles: GuideArticle[] }): JSX.Element {
-  const isFullWidth = useIsTextCramped();
+  const isFullWidth = useIsNarrowerThan('compact');
   return (
     <View style={styles.grid}>
       {articles.map((article) => (

@@ -89,7 +89,8 @@ export function summarizeCautions({
 }: CautionReport): string {
   if (cautions.length > 0) {
     const noun = cautions.length === 1 ? 'thing' : 'things';
-    return `${cautions.length} ${noun} to take care with today`;
+    const text = `${cautions.length} ${noun} to take care with today`;
+    return uncheckedKinds.length > 0 ? `At least ${text}` : text;
   }
   return uncheckedKinds.length > 0
     ? "Some of today's conditions could not be checked"

@@ -184,3 +184,11 @@ test.each([
     expectedText,
   );
 });
+
+test('a count of cautions is a minimum when data is missing', () => {
+  const report = check({ blocks: { swell: { status: 'error' } } });
+
+  expect(summarizeCautions(report)).toBe(
+    'At least 1 thing to take care with today',
+  );
+});

@@ -9,7 +9,6 @@ import {
   type Zone,
 } from '../localTime';
 import { formatTime, formatTimeRange } from '../timeLabels';
-import { capitalize } from './wording';
 
 export const FORECAST_DAY_COUNT = 7;
 
@@ -71,11 +70,6 @@ export function formatDayName(day: Day): string {
   }
   const tomorrow = addDays(getTodayDate(day), 1);
   return day.date === tomorrow ? 'Tomorrow' : formatDate(day.date);
-}
-
-/** Words `clause` as a sentence about the part of `day` that has not passed. */
-export function formatOutlook(clause: string, day: Day): string {
-  return isToday(day) ? `From now: ${clause}.` : `${capitalize(clause)}.`;
 }
 
 /** Gives "9 am – 5 pm", "until 5 am", "from 9 pm" or "all day". */

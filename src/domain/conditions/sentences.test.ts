@@ -26,12 +26,33 @@ describe('describeWind', () => {
       { 10: 10 },
       'From now: up to 36 km/h from the south-east (onshore), easing to 12 km/h by 11 am.',
     ],
+    [
+      { 10: 9, 18: 10 },
+      'From now: building to 36 km/h from the south-east (onshore) by 6 pm.',
+    ],
+    [
+      { 10: 5, 11: 6.5 },
+      'From now: up to 23 km/h from the south-east (onshore), easing to 12 km/h by 12 pm.',
+    ],
   ])('at 10 am, speeds by hour of %j give "%s"', (speedsMs, expectedText) => {
     const { items } = records.buildForecast((hour) => ({
       windSpeedMs: speedsMs[hour] ?? 3.3,
     }));
 
     expect(describeWind(items, today, 140)).toBe(expectedText);
+  });
+
+  test.each([
+    ['no point', null],
+    ['no speed', { windSpeedMs: null }],
+  ])('says when an hour ahead has %s', (_name, changes) => {
+    const { items } = records.buildForecast((hour) =>
+      hour === 15 ? changes : {},
+    );
+
+    expect(describeWind(items, today, 140)).toMatch(
+      /Some hours have no forecast\.$/,
+    );
   });
 
   test('names no shore relation when the facing is unknown', () => {
@@ -48,7 +69,25 @@ describe('describeSwell', () => {
     );
 
     expect(describeSwell(items, today)).toBe(
-      'From now: building to 1.8 m, from the south-east, 10 seconds apart.',
+      'From now: building to 1.8 m from the south-east (10 seconds apart) by 7 pm.',
+    );
+  });
+
+  test('adds the total sea when it is well above the swell', () => {
+    const { items } = records.buildSwell((hour) =>
+      hour === 15 ? { waveHeightM: 2.6 } : {},
+    );
+
+    expect(describeSwell(items, today)).toMatch(
+      /steady, up to 1.2 m.* Up to 2.6 m with wind waves\.$/,
+    );
+  });
+
+  test('says when the data ends before the day does', () => {
+    const { items } = records.buildSwell((hour) => (hour < 11 ? {} : null));
+
+    expect(describeSwell(items, tomorrow)).toMatch(
+      /Some hours have no forecast\.$/,
     );
   });
 
@@ -81,6 +120,15 @@ describe('describeTide', () => {
     expect(describeTide(records.buildTide(), today)).toBe(
       'Rising to high tide at 11:40 am, in 1 h 40 min.',
     );
+  });
+
+  test('does not count down across a gap, which may hide a turn', () => {
+    const tide = records.buildTide();
+    // Indexes 22 to 25 are 11 am to 12:30 pm, around the 11:40 am high.
+    tide.curve.heightsM.fill(null, 22, 26);
+    tide.items.splice(1, 1);
+
+    expect(describeTide(tide, today)).toBe('Low at 5:30 am and 5:50 pm.');
   });
 
   test("looks into tomorrow after today's last event", () => {
@@ -120,7 +168,17 @@ describe('the weather of a day', () => {
     );
 
     expect(describeWeather(items, today)).toBe(
-      'Partly cloudy, 19° to 24°, with the chance of rain peaking at 60% around 3 pm.',
+      'Partly cloudy, 19° to 24°. From now: chance of rain peaks at 60% around 3 pm.',
+    );
+  });
+
+  test('does not call the present hour the peak of a wetter morning', () => {
+    const { items } = records.buildForecast((hour) => ({
+      precipChancePercent: 70 - 3 * hour,
+    }));
+
+    expect(describeWeather(items, today)).toBe(
+      'Partly cloudy, 19° to 24°. From now: chance of rain up to 40%.',
     );
   });
 

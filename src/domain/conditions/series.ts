@@ -144,16 +144,3 @@ export function getTrough(samples: readonly Sample[]): Sample {
     next.value < trough.value ? next : trough,
   );
 }
-
-export type Trend = 'building' | 'easing' | 'steady';
-
-/** A rise of `minChange` from the first sample outranks a fall of any size. */
-export function getTrend(samples: readonly Sample[], minChange: number): Trend {
-  const firstValue = samples[0]?.value ?? 0;
-  if (getPeak(samples).value - firstValue >= minChange) {
-    return 'building';
-  }
-  return firstValue - getTrough(samples).value >= minChange
-    ? 'easing'
-    : 'steady';
-}

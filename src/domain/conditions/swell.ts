@@ -1,17 +1,17 @@
 import type { SwellPoint } from '../../api/generated';
 import { getCompassAbbreviation, getCompassPoint } from './compass';
-import { formatOutlook, type Day } from './day';
+import type { Day } from './day';
+import { describeGaps, describeTrend } from './outlook';
 import {
   findPointAt,
   getPeak,
-  getTrend,
-  getTrough,
   listRemainingPoints,
   listSamples,
+  type Sample,
 } from './series';
 import { formatMetres, joinParts } from './wording';
 
-const MIN_TREND_CHANGE_M = 0.3;
+const MIN_NOTABLE_DIFFERENCE_M = 0.3;
 
 const WATER_BANDS = [
   { minTemperatureC: 28, name: 'Very warm' },
@@ -39,6 +39,28 @@ export function formatDirectionAndPeriod(point: SwellPoint): string {
   ]);
 }
 
+/** Gives " from the east (10 seconds apart)", or as much of it as is known. */
+function formatOrigin(point: SwellPoint | undefined): string {
+  const { fromDeg = null, periodS = null } = point ?? {};
+  const parts = [
+    fromDeg !== null && ` from the ${getCompassPoint(fromDeg).name}`,
+    periodS !== null && ` (${Math.round(periodS)} seconds apart)`,
+  ];
+  return joinParts(parts, '');
+}
+
+/** Gives the total sea, which the cautions use, if it is well above the swell. */
+function describeTotalSea(
+  points: readonly SwellPoint[],
+  swellPeak: Sample,
+): string | null {
+  const heights = listSamples(points, ({ waveHeightM }) => waveHeightM);
+  const { value } = getPeak([swellPeak, ...heights]);
+  return value - swellPeak.value >= MIN_NOTABLE_DIFFERENCE_M
+    ? `Up to ${formatMetres(value)} with wind waves.`
+    : null;
+}
+
 /** Describes the rest of `day`. Returns null when that has no points. */
 export function describeSwell(
   points: readonly SwellPoint[],
@@ -49,19 +71,15 @@ export function describeSwell(
   if (heights.length === 0) {
     return null;
   }
-  const peak = getPeak(heights);
-  const peakHeight = formatMetres(peak.value);
-  const trendText = {
-    building: `building to ${peakHeight}`,
-    easing: `easing from ${peakHeight} to ${formatMetres(getTrough(heights).value)}`,
-    steady: `steady, up to ${peakHeight}`,
-  }[getTrend(heights, MIN_TREND_CHANGE_M)];
-  const { fromDeg = null, periodS = null } =
-    findPointAt(points, peak.timeMs) ?? {};
-  const clauses = [
-    trendText,
-    fromDeg !== null && `from the ${getCompassPoint(fromDeg).name}`,
-    periodS !== null && `${Math.round(periodS)} seconds apart`,
+  const sentences = [
+    describeTrend(heights, day, {
+      minChange: MIN_NOTABLE_DIFFERENCE_M,
+      formatValue: formatMetres,
+      formatPeakDetail: ({ timeMs }) =>
+        formatOrigin(findPointAt(points, timeMs)),
+    }),
+    describeTotalSea(remainingPoints, getPeak(heights)),
+    describeGaps(remainingPoints, day),
   ];
-  return formatOutlook(joinParts(clauses, ', '), day);
+  return joinParts(sentences, ' ');
 }

@@ -58,11 +58,25 @@ export function listTideEvents(
   );
 }
 
+function hasGap(curve: TideCurve, interval: Interval): boolean {
+  const startMs = Date.parse(curve.startsAt);
+  return curve.heightsM.some(
+    (heightM, index) =>
+      heightM === null &&
+      containsInstant(interval, startMs + index * getCurveStepMs(curve)),
+  );
+}
+
+/** Returns undefined if a gap in the curve may hide an earlier event. */
 function findNextEvent(
   tide: TideBlock,
   instantMs: number,
 ): TideEvent | undefined {
-  return tide.items.find(({ time }) => Date.parse(time) > instantMs);
+  const event = tide.items.find(({ time }) => Date.parse(time) > instantMs);
+  return event &&
+    !hasGap(tide.curve, { startMs: instantMs, endMs: Date.parse(event.time) })
+    ? event
+    : undefined;
 }
 
 export function getTideDirection(

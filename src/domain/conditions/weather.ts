@@ -1,6 +1,7 @@
 import type { ForecastPoint } from '../../api/generated';
 import { formatTime } from '../timeLabels';
-import type { Day } from './day';
+import { getRemainder, type Day } from './day';
+import { formatOutlook } from './outlook';
 import {
   getPeak,
   getTrough,
@@ -140,17 +141,23 @@ export function formatDaySummary({
   return joinParts([getSymbolName(symbol), range], ', ');
 }
 
-function describeRain(points: readonly ForecastPoint[], day: Day): string {
+function describeRain(
+  points: readonly ForecastPoint[],
+  day: Day,
+): string | null {
   const chances = listSamples(
     listRemainingPoints(points, day),
     getRainChancePercent,
   ).filter(({ value }) => value >= MIN_NOTABLE_RAIN_CHANCE_PERCENT);
   if (chances.length === 0) {
-    return '';
+    return null;
   }
   const { value, timeMs } = getPeak(chances);
-  const time = formatTime(day.zone, Math.max(timeMs, day.startMs), 'short');
-  return `, with the chance of rain peaking at ${value}% around ${time}`;
+  const clause =
+    timeMs > getRemainder(day).startMs
+      ? `chance of rain peaks at ${value}% around ${formatTime(day.zone, timeMs, 'short')}`
+      : `chance of rain up to ${value}%`;
+  return formatOutlook(clause, day);
 }
 
 /** Returns null when the rest of `day` has no points. */
@@ -164,5 +171,5 @@ export function describeWeather(
   const summary =
     formatDaySummary(summarizeDay(points, day)) ||
     'Forecast for only part of the day';
-  return `${summary}${describeRain(points, day)}.`;
+  return joinParts([`${summary}.`, describeRain(points, day)], ' ');
 }

@@ -1,20 +1,12 @@
 import type { ForecastPoint } from '../../api/generated';
-import { formatTime } from '../timeLabels';
 import {
   getAngleBetweenDeg,
   getCompassAbbreviation,
   getCompassPoint,
 } from './compass';
-import { formatOutlook, type Day } from './day';
-import {
-  findPointAt,
-  getPeak,
-  getTrend,
-  getTrough,
-  listRemainingPoints,
-  listSamples,
-  type Sample,
-} from './series';
+import type { Day } from './day';
+import { describeGaps, describeTrend } from './outlook';
+import { findPointAt, listRemainingPoints, listSamples } from './series';
 import { joinParts } from './wording';
 
 const KMH_PER_MS = 3.6;
@@ -81,20 +73,18 @@ export function describeWind(
   day: Day,
   facingDeg: number | null,
 ): string | null {
-  const remainingPoints = listRemainingPoints(points, day);
+  const remainingPoints = listRemainingPoints(points, day).filter(
+    ({ windSpeedMs }) => windSpeedMs !== null,
+  );
   const speeds = listSamples(remainingPoints, getSpeedKmh);
   if (speeds.length === 0) {
     return null;
   }
-  const [peak, trough] = [getPeak(speeds), getTrough(speeds)];
-  const origin = formatOrigin(findPointAt(points, peak.timeMs), facingDeg);
-  const peakWind = `${peak.value} km/h${origin}`;
-  const formatHour = ({ timeMs }: Sample): string =>
-    formatTime(day.zone, timeMs, 'short');
-  const clauses = {
-    building: `building to ${peakWind} by ${formatHour(peak)}`,
-    easing: `up to ${peakWind}, easing to ${trough.value} km/h by ${formatHour(trough)}`,
-    steady: `steady, up to ${peakWind}`,
-  };
-  return formatOutlook(clauses[getTrend(speeds, MIN_TREND_CHANGE_KMH)], day);
+  const trend = describeTrend(speeds, day, {
+    minChange: MIN_TREND_CHANGE_KMH,
+    formatValue: (speedKmh) => `${speedKmh} km/h`,
+    formatPeakDetail: ({ timeMs }) =>
+      formatOrigin(findPointAt(points, timeMs), facingDeg),
+  });
+  return joinParts([trend, describeGaps(remainingPoints, day)], ' ');
 }

@@ -17,3 +17,7 @@ test('bindUnits joins a number to its unit and to no other word', () => {
     '12\u00A0km/h by 3\u00A0pm, 2 more',
   );
 });
+
+test('a duration does not wrap between its hours and minutes', () => {
+  expect(bindUnits('in 1 h 15 min')).toBe('in 1\u00A0h\u00A015\u00A0min');
+});

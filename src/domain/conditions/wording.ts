@@ -12,9 +12,11 @@ export function formatList(items: readonly string[]): string {
   return joinParts([items.slice(0, -1).join(', '), items.at(-1)], ' and ');
 }
 
-/** Keeps each number on one line with its unit, as in "5 pm" or "1.2 m". */
+/** Keeps each number on one line with its unit, as in "1.2 m" or "1 h 5 min". */
 export function bindUnits(text: string): string {
-  return text.replace(/(\d) (?=(?:am|pm|h|min|m|km|seconds)\b)/g, '$1\u00A0');
+  return text
+    .replace(/(\d h) (?=\d)/g, '$1\u00A0')
+    .replace(/(\d) (?=(?:am|pm|h|min|m|km|seconds)\b)/g, '$1\u00A0');
 }
 
 export function capitalize(text: string): string {

@@ -63,6 +63,31 @@ test("the Overview's card sums up the hour and opens the tab", async () => {
   expect(screen.getByText('Take care today')).toBeOnTheScreen();
 });
 
+test("the Overview's card leaves out offshore swell at a sheltered beach", async () => {
+  const beach = buildBeach({ isSheltered: true });
+  await renderConditions({ beach, tab: 'Overview' });
+
+  expect(screen.getByText('24° · UV 9')).toBeOnTheScreen();
+});
+
+test('the first card of a sheltered beach says that its swell is offshore', async () => {
+  await renderConditions({ beach: buildBeach({ isSheltered: true }) });
+
+  expect(
+    getCard('current').getByText(/^Swell is the height offshore/),
+  ).toBeOnTheScreen();
+});
+
+test("today's wind chart labels the strongest gust still to come", async () => {
+  const gustsMs = { 0: 20, 15: 10 };
+  const forecast = records.buildForecast((hour) => ({
+    windGustMs: gustsMs[hour] ?? 5,
+  }));
+  await renderConditions({ blocks: { forecast } });
+
+  expect(getCard('Wind').getByText(/^Gusts \d/)).toHaveTextContent('Gusts 36');
+});
+
 test('opening the tab and choosing a day adds no request to the two of the beach', async () => {
   const { server } = await renderConditions();
 
@@ -163,6 +188,17 @@ test('a finger on one chart shows the values of all four until it lifts', async 
   fireEvent(getChart('Wind'), 'scrub', null);
   await advanceTime();
   expect(screen.queryByTestId('chart-readout')).toBeNull();
+});
+
+test('only the edge of the screen swipes back, so a drag on a chart does not', async () => {
+  await renderConditions();
+
+  let ancestor = getChart('Wind');
+  while (ancestor.type !== 'RNSScreen') {
+    ancestor = ancestor.parent;
+  }
+
+  expect(String(ancestor.props.fullScreenSwipeEnabled)).toBe('false');
 });
 
 test("a chart's screen-reader label has its values through the day", async () => {

@@ -78,7 +78,7 @@ export const ConditionsTab = observer(function ConditionsTab({
       <CurrentCard
         blocks={blocks}
         today={today}
-        facingDeg={exposure.facingDeg}
+        exposure={exposure}
         onRetry={retry}
       />
       <DayPicker

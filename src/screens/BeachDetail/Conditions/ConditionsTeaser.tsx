@@ -48,7 +48,10 @@ function buildContent(
   const swellPoint = findPointAt(blocks.swell.data?.items ?? [], today.nowMs);
   const title = joinParts([
     point && point.airTempC !== null && formatTemperature(point.airTempC),
-    swellPoint && `swell ${formatMetres(swellPoint.heightM)}`,
+    // Offshore swell overstates the waves at a sheltered beach.
+    !beach.isSheltered &&
+      swellPoint &&
+      `swell ${formatMetres(swellPoint.heightM)}`,
     point && point.isDay !== false && formatUvIndex(point),
   ]);
   return {

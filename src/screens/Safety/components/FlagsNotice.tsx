@@ -2,7 +2,7 @@ import type { JSX } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { PatrolFlagPair } from '../../../components/PatrolFlagPair';
 import { Text } from '../../../components/Text';
-import { useIsTextCramped } from '../../../hooks/useIsTextCramped';
+import { useIsNarrowerThan } from '../../../hooks/useIsNarrowerThan';
 import { useNativeComponents } from '../../../hooks/useNativeComponents';
 import { brandColors, radius, spacing } from '../../../theme';
 
@@ -10,10 +10,10 @@ const GRADIENT = ['#FFF1C7', '#FFDB70'] as const;
 
 export function FlagsNotice(): JSX.Element {
   const { Gradient } = useNativeComponents();
-  const isTextCramped = useIsTextCramped();
+  const isNarrow = useIsNarrowerThan('compact');
   const { onYellow } = brandColors;
   return (
-    <View accessible style={[styles.notice, !isTextCramped && styles.row]}>
+    <View accessible style={[styles.notice, !isNarrow && styles.row]}>
       <Gradient colors={GRADIENT} direction="diagonal" />
       <PatrolFlagPair size={64} poleColor={onYellow} />
       <View style={styles.body}>

@@ -1,20 +1,16 @@
 import { runInAction } from 'mobx';
 import type { JSX, PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Svg, { Path, Rect } from 'react-native-svg';
+import Svg from 'react-native-svg';
 import { Text } from '../../../../components/Text';
 import { isToday } from '../../../../domain/conditions/day';
 import { bindUnits, joinParts } from '../../../../domain/conditions/wording';
 import { MINUTE_MS } from '../../../../domain/durations';
 import { formatTime } from '../../../../domain/timeLabels';
 import { useNativeComponents } from '../../../../hooks/useNativeComponents';
-import { brandColors, spacing, useTheme } from '../../../../theme';
+import { brandColors, spacing } from '../../../../theme';
 import { AnnotationLayer } from './AnnotationLayer';
-import {
-  buildInterruptedLinePath,
-  placeAnnotations,
-  type Annotation,
-} from './annotations';
+import { placeAnnotations, type Annotation } from './annotations';
 import {
   Cursor,
   HiddenUnderCursor,
@@ -23,6 +19,8 @@ import {
 } from './Cursor';
 import { Dot } from './Dot';
 import type { Frame } from './frame';
+import { NightShade } from './NightShade';
+import { NowLine } from './NowLine';
 import type { Vertex } from './paths';
 
 const CURSOR_STEP_MS = 10 * MINUTE_MS;
@@ -46,32 +44,6 @@ interface Props extends PropsWithChildren, Timeline {
   /** The position of the dot on the line that marks the present. */
   nowY?: number | null;
   getReadout(timeMs: number): Readout | null;
-}
-
-function NightShade({ frame }: { frame: Frame }): JSX.Element | null {
-  const { colors, isDark } = useTheme();
-  if (frame.daylight === null) {
-    return null;
-  }
-  const sunsetX = frame.getX(frame.daylight.endMs);
-  const shade = isDark
-    ? { fill: colors.backgroundBottom, opacity: 0.55 }
-    : { fill: colors.textPrimary, opacity: 0.065 };
-  return (
-    <>
-      <Rect
-        width={frame.getX(frame.daylight.startMs)}
-        height="100%"
-        {...shade}
-      />
-      <Rect
-        x={sunsetX}
-        width={frame.width - sunsetX}
-        height="100%"
-        {...shade}
-      />
-    </>
-  );
 }
 
 /** Reads out the values at each tick of the time axis. */
@@ -101,7 +73,6 @@ export function Chart({
   children,
 }: Props): JSX.Element {
   const { ScrubArea } = useNativeComponents();
-  const { colors } = useTheme();
   const { day, lineHeight } = frame;
   const nowX = frame.getX(day.nowMs);
   const plotAnnotations = placeAnnotations(annotations, frame);
@@ -149,10 +120,10 @@ export function Chart({
                 <NightShade frame={frame} />
                 {children}
                 {isToday(day) && (
-                  <Path
-                    d={buildInterruptedLinePath(nowX, height, plotAnnotations)}
-                    stroke={colors.textPrimary}
-                    strokeDasharray="3 3"
+                  <NowLine
+                    x={nowX}
+                    height={height}
+                    labelBoxes={plotAnnotations}
                   />
                 )}
               </Svg>

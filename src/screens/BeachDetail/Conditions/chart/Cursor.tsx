@@ -10,6 +10,8 @@ import { buildInterruptedLinePath, type Box } from './annotations';
 import { Dot } from './Dot';
 import { clamp, type Frame } from './frame';
 
+const LINE_WIDTH = 2;
+
 /** The time under the finger, which every chart follows. */
 export type CursorTime = IObservableValue<number | null>;
 
@@ -45,14 +47,21 @@ export const Cursor = observer(function Cursor({
   }
   const readout = getReadout(timeMs);
   const x = clamp(frame.getX(readout?.timeMs ?? timeMs), 0, frame.width);
+  const left = x - LINE_WIDTH / 2;
 
   return (
     <View style={styles.cursor}>
-      <Svg width={frame.width} height={height}>
+      {/* Android rasterises a whole Svg on each change, so this one is narrow. */}
+      <Svg
+        width={LINE_WIDTH}
+        height={height}
+        viewBox={`${left} 0 ${LINE_WIDTH} ${height}`}
+        style={{ marginLeft: left }}
+      >
         <Path
           d={buildInterruptedLinePath(x, height, labelBoxes)}
           stroke={colors.textPrimary}
-          strokeWidth={1.5}
+          strokeWidth={LINE_WIDTH}
         />
       </Svg>
       {readout && readout.y !== null && (

@@ -7,10 +7,8 @@ import {
 import type { Color } from '../../../../theme';
 import { clamp, type Frame } from './frame';
 
-/** An upper estimate for the digits and lower case of a semibold system font. */
-const CHARACTER_WIDTH_EM = 0.6;
 const MIN_EDGE_DISTANCE = 3;
-const LINE_CLEARANCE = 3;
+const LINE_CLEARANCE = 4;
 export const ICON_SIZE = 20;
 
 export interface ChartIcon {
@@ -40,8 +38,19 @@ export interface Box {
 
 export type PlacedAnnotation = Annotation & Box;
 
+/** An estimate for a semibold system font. */
+function getCharacterWidthEm(character: string): number {
+  if ('%mW'.includes(character)) {
+    return 1;
+  }
+  return ' .:-'.includes(character) ? 0.3 : 0.63;
+}
+
 export function estimateTextWidth(text: string, { fontSize }: Frame): number {
-  return text.length * fontSize * CHARACTER_WIDTH_EM;
+  return [...text].reduce(
+    (width, character) => width + fontSize * getCharacterWidthEm(character),
+    0,
+  );
 }
 
 function measureAnnotation(annotation: Annotation, frame: Frame): Box {

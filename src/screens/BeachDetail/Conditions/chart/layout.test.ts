@@ -107,6 +107,15 @@ test('a vertical line skips the labels that it would cross', () => {
   );
 });
 
+test('a vertical line skips a label that ends in a wide percent sign', () => {
+  const boxes = placeAnnotations(
+    [{ x: 100, top: 10, title: '36%' }],
+    buildFrame(),
+  );
+
+  expect(buildInterruptedLinePath(115, 100, boxes)).toContain('V10 M115 24');
+});
+
 test('regression case 6: heights of 1.2, null and 1.4 are two points with a gap', () => {
   const frame = buildFrame('2027-01-16', 240);
   const samples = [

@@ -8,6 +8,7 @@ import {
   formatUpdateTime,
   type ConditionsBlocks,
 } from '../../../../domain/conditions/blocks';
+import type { Exposure } from '../../../../domain/conditions/cautions';
 import type { Day } from '../../../../domain/conditions/day';
 import { findPointAt } from '../../../../domain/conditions/series';
 import {
@@ -20,9 +21,9 @@ import {
   joinParts,
 } from '../../../../domain/conditions/wording';
 import { formatTime } from '../../../../domain/timeLabels';
+import { useIsNarrowerThan } from '../../../../hooks/useIsNarrowerThan';
 import { spacing } from '../../../../theme';
 import { MissingInformation } from '../../Overview/MissingInformation';
-import { useIsNarrow } from '../useIsNarrow';
 import { getHourIcon } from '../weatherIcons';
 import { BlockFallback } from './BlockFallback';
 import { CurrentMetrics } from './CurrentMetrics';
@@ -35,7 +36,7 @@ interface WeatherProps {
 }
 
 function CurrentWeather({ point, timeLabel }: WeatherProps): JSX.Element {
-  const isNarrow = useIsNarrow();
+  const isNarrow = useIsNarrowerThan('regular');
   if (!point) {
     return (
       <MissingInformation
@@ -76,14 +77,14 @@ function CurrentWeather({ point, timeLabel }: WeatherProps): JSX.Element {
 interface Props {
   blocks: ConditionsBlocks;
   today: Day;
-  facingDeg: number | null;
+  exposure: Exposure;
   onRetry(): void;
 }
 
 export function CurrentCard({
   blocks: { forecast, swell },
   today,
-  facingDeg,
+  exposure,
   onRetry,
 }: Props): JSX.Element {
   const { zone, nowMs } = today;
@@ -115,8 +116,13 @@ export function CurrentCard({
         <CurrentMetrics
           point={point}
           swellPoint={swellPoint}
-          facingDeg={facingDeg}
+          facingDeg={exposure.facingDeg}
         />
+      )}
+      {swellPoint && exposure.isSheltered && (
+        <Text variant="label" color="textSecondary">
+          Swell is the height offshore. This beach is sheltered.
+        </Text>
       )}
     </Card>
   );

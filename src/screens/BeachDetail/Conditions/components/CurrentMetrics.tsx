@@ -18,10 +18,10 @@ import {
   joinParts,
   MISSING_VALUE,
 } from '../../../../domain/conditions/wording';
+import { useIsNarrowerThan } from '../../../../hooks/useIsNarrowerThan';
 import { spacing, useTheme } from '../../../../theme';
 import { RotatedIcon } from '../chart/AnnotationLayer';
 import { createArrow, type ChartIcon } from '../chart/annotations';
-import { useIsNarrow } from '../useIsNarrow';
 
 interface Props {
   point: ForecastPoint | undefined;
@@ -75,7 +75,7 @@ function listMetrics({ point, swellPoint, facingDeg }: Props): Metric[] {
 
 export function CurrentMetrics(props: Props): JSX.Element {
   const { colors } = useTheme();
-  const isNarrow = useIsNarrow();
+  const isNarrow = useIsNarrowerThan('regular');
 
   return (
     <View style={[styles.metrics, { borderColor: colors.border }]}>

@@ -30,8 +30,8 @@ import {
   formatWeekday,
   getForeignAbbreviation,
 } from '../../../../domain/timeLabels';
+import { useIsNarrowerThan } from '../../../../hooks/useIsNarrowerThan';
 import { radius, spacing, useTheme } from '../../../../theme';
-import { useIsNarrow } from '../useIsNarrow';
 
 const MAX_FOUR_COLUMN_FONT_SCALE = 1.15;
 
@@ -79,7 +79,7 @@ interface RowProps {
 
 function DayRow({ tide, day, isSelected }: RowProps): JSX.Element {
   const { colors } = useTheme();
-  const isNarrow = useIsNarrow();
+  const isNarrow = useIsNarrowerThan('regular');
   const events = listTideEvents(tide, day);
   const isComplete = coversDay(tide, day);
   // The last event of a response can fall on a day that it does not cover.
@@ -154,7 +154,6 @@ export function TideTable({ tide, days, selectedDate }: Props): JSX.Element {
             key={day.date}
             tide={tide}
             day={day}
-
             isSelected={day.date === selectedDate}
           />
         ))}

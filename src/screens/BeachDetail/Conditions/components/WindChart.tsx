@@ -2,6 +2,7 @@ import type { JSX } from 'react';
 import { Rect } from 'react-native-svg';
 import type { ForecastPoint } from '../../../../api/generated';
 import { getCompassAbbreviation } from '../../../../domain/conditions/compass';
+import { getRemainder } from '../../../../domain/conditions/day';
 import {
   extendToNextPoint,
   findNearestPoint,
@@ -19,6 +20,7 @@ import {
   type ShoreRelation,
 } from '../../../../domain/conditions/wind';
 import { capitalize, joinParts } from '../../../../domain/conditions/wording';
+import { HOUR_MS } from '../../../../domain/durations';
 import { useTheme, type ColorRole } from '../../../../theme';
 import {
   createArrow,
@@ -30,7 +32,7 @@ import {
 import { Bars } from '../chart/Bars';
 import { Chart, type Timeline } from '../chart/Chart';
 import type { Readout } from '../chart/Cursor';
-import { createScale } from '../chart/frame';
+import { createScale, type Frame, type Scale } from '../chart/frame';
 import { FAINT_OPACITY, Legend } from '../chart/Legend';
 import { MissingDay } from './BlockCard';
 import { listShoreSegments } from './shoreStrip';
@@ -41,6 +43,7 @@ const STRIP_PADDING = 3;
 /** Keeps a light wind from filling the chart. */
 const MIN_SCALE_KMH = 40;
 const MIN_FRESH_WIND_KMH = 30;
+const GUST_LABEL_HALF_SPAN_MS = 2 * HOUR_MS;
 
 const STRIP_FILLS: Record<ShoreRelation, ColorRole> = {
   onshore: 'primaryTint',
@@ -50,6 +53,27 @@ const STRIP_FILLS: Record<ShoreRelation, ColorRole> = {
 
 function getBarColor({ value }: Sample): ColorRole {
   return value >= MIN_FRESH_WIND_KMH ? 'chartAccent' : 'chart';
+}
+
+/** Labels the strongest gust still to come, above the bars that it spans. */
+function annotatePeakGust(
+  gusts: readonly Sample[],
+  getY: Scale,
+  { day, getX, lineHeight }: Frame,
+): Annotation[] {
+  const { startMs, endMs } = getRemainder(day);
+  const remainingGusts = gusts.filter(
+    ({ timeMs }) => timeMs + HOUR_MS > startMs && timeMs < endMs,
+  );
+  if (remainingGusts.length === 0) {
+    return [];
+  }
+  const peak = getPeak(remainingGusts);
+  const spannedGusts = gusts.filter(
+    ({ timeMs }) => Math.abs(timeMs - peak.timeMs) <= GUST_LABEL_HALF_SPAN_MS,
+  );
+  const top = getY(getPeak(spannedGusts).value) - lineHeight - 2;
+  return [{ x: getX(peak.timeMs), top, title: `Gusts ${peak.value}` }];
 }
 
 interface Props extends Timeline {
@@ -77,8 +101,11 @@ export function WindChart({
   const barsBottom = barsTop + BARS_HEIGHT;
   const stripTop = barsBottom + STRIP_GAP;
   const stripHeight = frame.lineHeight + 2 * STRIP_PADDING;
-  const peak = getPeak([...gusts, ...speeds]);
-  const getY = createScale([0, MIN_SCALE_KMH, peak.value], barsBottom, barsTop);
+  const getY = createScale(
+    [0, MIN_SCALE_KMH, getPeak([...gusts, ...speeds]).value],
+    barsBottom,
+    barsTop,
+  );
 
   const getReadout = (timeMs: number): Readout | null => {
     const point = findNearestPoint(dayPoints, timeMs);
@@ -112,14 +139,8 @@ export function WindChart({
       top: stripTop + STRIP_PADDING,
       title: label,
     })),
+    ...annotatePeakGust(gusts, getY, frame),
   ];
-  if (gusts.includes(peak)) {
-    annotations.push({
-      x: frame.getX(peak.timeMs),
-      top: getY(peak.value) - frame.lineHeight - 2,
-      title: `Gusts ${peak.value}`,
-    });
-  }
 
   return (
     <>
