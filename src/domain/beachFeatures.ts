@@ -1,3 +1,5 @@
+import { GUIDE_LINKS } from './guideLinks';
+
 /** What the app knows how to show. A value from a newer server is left out. */
 const FACILITIES = {
   toilets: { title: 'Toilets', icon: 'toilet' },
@@ -14,50 +16,50 @@ const STANDING_HAZARDS = {
   crocodiles: {
     title: 'Crocodiles',
     icon: 'alert-outline',
-    articleId: 'marine-creatures',
+    guideLink: GUIDE_LINKS.crocodiles,
   },
-  rips: { title: 'Rips', icon: 'waves', articleId: 'rip-currents' },
+  rips: { title: 'Rips', icon: 'waves', guideLink: GUIDE_LINKS.rips },
   largeWaves: {
     title: 'Large waves',
     icon: 'tsunami',
-    articleId: 'waves-and-weather',
+    guideLink: GUIDE_LINKS.roughSea,
   },
   shoreBreak: {
     title: 'Shore break',
     icon: 'wave',
-    articleId: 'waves-and-weather',
+    guideLink: GUIDE_LINKS.shoreBreak,
   },
   tidalCurrents: {
     title: 'Tidal currents',
     icon: 'waves-arrow-right',
-    articleId: 'waves-and-weather',
+    guideLink: GUIDE_LINKS.tides,
   },
   deepWater: {
     title: 'Deep water',
     icon: 'arrow-collapse-down',
-    articleId: 'surf-skills',
+    guideLink: GUIDE_LINKS.deepWater,
   },
-  rocks: { title: 'Rocks', icon: 'terrain', articleId: 'unpatrolled-beaches' },
+  rocks: { title: 'Rocks', icon: 'terrain', guideLink: GUIDE_LINKS.rocks },
   stingers: {
     title: 'Stingers',
     icon: 'jellyfish-outline',
-    articleId: 'stingers',
+    guideLink: GUIDE_LINKS.stingers,
   },
   sharks: {
     title: 'Sharks',
     icon: 'shark-fin-outline',
-    articleId: 'marine-creatures',
+    guideLink: GUIDE_LINKS.sharks,
   },
-  boats: { title: 'Boats', icon: 'sail-boat', articleId: 'flags-and-signs' },
+  boats: { title: 'Boats', icon: 'sail-boat', guideLink: GUIDE_LINKS.boats },
   cliffs: {
     title: 'Cliffs',
     icon: 'landslide-outline',
-    articleId: 'unpatrolled-beaches',
+    guideLink: GUIDE_LINKS.cliffs,
   },
   remote: {
     title: 'Remote',
     icon: 'signal-off',
-    articleId: 'unpatrolled-beaches',
+    guideLink: GUIDE_LINKS.remote,
   },
 } as const;
 

@@ -1,5 +1,6 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { GuideLink } from '../domain/guideLinks';
 import type { LocalDate } from '../domain/localTime';
 
 export type BeachTab = 'overview' | 'conditions' | 'hazards';
@@ -16,7 +17,7 @@ export type RootStackParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   /** `date` is the day of a Future patrol search. */
   BeachDetail: { beachId: string; tab?: BeachTab; date?: LocalDate };
-  Article: { articleId: string };
+  Article: GuideLink;
   Emergency: undefined;
   About: undefined;
 };

@@ -17,6 +17,18 @@ test('an article opens offline, and a section can be jumped to', async ({
   ).toBeInViewport();
 });
 
+test('a standing hazard opens its article at the section about it', async ({
+  page,
+  preview,
+}) => {
+  await preview.launch();
+  await preview.openBeach('Tamarama Beach');
+  await preview.getButton('Rocks: read the safety advice').click();
+  await expect(
+    page.getByRole('heading', { name: 'Rocks and rock fishing' }),
+  ).toBeInViewport();
+});
+
 test("a newer article and the server's images are kept for use offline", async ({
   page,
   preview,

@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 import { BUNDLED_ARTICLES } from '../../src/assets/generated/bundledGuide';
+import { GUIDE_LINKS, type GuideLink } from '../../src/domain/guideLinks';
 import { expect, test, type Preview } from '../e2e/support/preview';
 import { saveScreenshot } from '../e2e/support/saveScreenshot';
 
@@ -80,6 +81,37 @@ test('article: sections and large text', async ({ page, preview }) => {
   await saveScreenshot(page, 'article-after-jump');
   await preview.doubleTextSize();
   await saveScreenshot(page, 'article-large-text');
+});
+
+/** No control opens an unknown id, so this takes `navigation` from React's tree. */
+async function navigateToArticle(
+  preview: Preview,
+  link: GuideLink,
+): Promise<void> {
+  await preview.getButton('Rip currents').evaluate((element, params) => {
+    const [, elementFiber] = Object.entries(element).find(([key]) =>
+      key.startsWith('__reactFiber'),
+    )!;
+    let fiber = elementFiber;
+    while (!fiber.memoizedProps?.navigation) {
+      fiber = fiber.return;
+    }
+    fiber.memoizedProps.navigation.navigate('Article', params);
+  }, link);
+}
+
+test('article: unknown id', async ({ page, preview }) => {
+  await openSafety(preview);
+  await navigateToArticle(preview, { articleId: 'unknown' });
+  await expect(preview.getButton('See all topics')).toBeVisible();
+  await saveScreenshot(page, 'article-unknown');
+});
+
+test('article: opened at a section', async ({ page, preview }) => {
+  await openSafety(preview);
+  await navigateToArticle(preview, GUIDE_LINKS.sharks);
+  await expect(page.getByRole('heading', { name: 'Sharks' })).toBeInViewport();
+  await saveScreenshot(page, 'article-at-section');
 });
 
 test('a new topic whose stored image is damaged', async ({ page, preview }) => {

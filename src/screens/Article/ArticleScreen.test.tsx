@@ -1,11 +1,14 @@
-import { screen } from '@testing-library/react-native';
-import { Image } from 'react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { Image, ScrollView } from 'react-native';
+import { buildBeach } from '../../../test/builders';
 import { buildArticle, buildSvg } from '../../../test/fakeServer/guideRoutes';
 import {
+  applyChange,
   createTestContext,
   openTab,
   press,
   renderApp,
+  renderBeachDetail,
 } from '../../../test/renderApp';
 import { ArticleStorage } from '../../services/guide/ArticleStorage';
 
@@ -19,6 +22,45 @@ async function openArticle(overrides) {
   await press('Rip currents');
   return context;
 }
+
+async function openSharkAdvice() {
+  await renderBeachDetail([buildBeach({ standingHazards: ['sharks'] })]);
+  await press('Sharks: read the safety advice');
+  return jest.spyOn(ScrollView.prototype, 'scrollTo').mockClear();
+}
+
+function layOutHeading(name, y) {
+  fireEvent(screen.getByRole('heading', { name }), 'layout', {
+    nativeEvent: { layout: { y } },
+  });
+}
+
+test('a hazard opens its article at the section about it', async () => {
+  const scrollTo = await openSharkAdvice();
+  layOutHeading('Sea snake', 900);
+  layOutHeading('Sharks', 1400);
+  expect(scrollTo.mock.calls).toEqual([[{ y: 1400, animated: false }]]);
+});
+
+test('a later layout does not scroll back to the initial section', async () => {
+  const scrollTo = await openSharkAdvice();
+  layOutHeading('Sharks', 1400);
+  layOutHeading('Sharks', 1100);
+  expect(scrollTo).toHaveBeenCalledTimes(1);
+});
+
+test('an unknown article id offers the list of topics', async () => {
+  await renderApp(createTestContext());
+  const [{ props }] = screen.UNSAFE_root.findAll(
+    (element) => element.props.navigation,
+  );
+  await applyChange(() =>
+    props.navigation.navigate('Article', { articleId: 'unknown' }),
+  );
+  expect(screen.getByText("This article isn't on your phone")).toBeVisible();
+  await press('See all topics');
+  expect(screen.getByRole('button', { name: 'Rip currents' })).toBeVisible();
+});
 
 test('a numbered list becomes steps with a number, a title and an explanation', async () => {
   await openArticle({ body: '7. **Float**\n   Lean back.\n8. Signal' });

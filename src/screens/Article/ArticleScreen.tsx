@@ -21,6 +21,7 @@ export const ArticleScreen = observer(function ArticleScreen({
         <StateMessage
           icon="book-open-variant"
           title="This article isn't on your phone"
+          text="The rest of the guide is here, and works without signal."
         >
           <Button
             title="See all topics"
@@ -34,6 +35,7 @@ export const ArticleScreen = observer(function ArticleScreen({
     <ArticlePage
       key={`${article.id}.${article.version}`}
       article={article}
+      initialSectionTitle={route.params.sectionTitle}
       mentionedArticles={listMentionedArticles(article, guide.articles)}
     />
   );

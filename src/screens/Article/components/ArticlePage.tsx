@@ -13,24 +13,35 @@ import { SectionSheet } from './SectionSheet';
 
 interface Props {
   article: IllustratedArticle;
+  /** The section to open at. One that the article lacks is ignored. */
+  initialSectionTitle?: string;
   mentionedArticles: IllustratedArticle[];
 }
 
 export function ArticlePage({
   article,
+  initialSectionTitle,
   mentionedArticles,
 }: Props): JSX.Element {
   const scrollRef = useRef<ScrollView>(null);
   const sectionsByIndex = useRef<Record<number, Section>>({});
   const [isSheetOpen, setSheetOpen] = useState(false);
-  const recordSection = useCallback((index: number, section: Section) => {
-    sectionsByIndex.current[index] = section;
-  }, []);
 
-  const scrollToSection = ({ offsetY }: Section): void => {
+  const scrollToSection = useCallback(({ offsetY }: Section) => {
     setSheetOpen(false);
     scrollRef.current?.scrollTo({ y: offsetY, animated: false });
-  };
+  }, []);
+
+  const recordSection = useCallback(
+    (index: number, section: Section) => {
+      const isFirstLayout = !(index in sectionsByIndex.current);
+      sectionsByIndex.current[index] = section;
+      if (isFirstLayout && section.title === initialSectionTitle) {
+        scrollToSection(section);
+      }
+    },
+    [initialSectionTitle, scrollToSection],
+  );
 
   const header = (
     <HeaderBar title={article.title}>

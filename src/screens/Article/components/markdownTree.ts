@@ -1,4 +1,4 @@
-/** Questions about a node's position. `parents` starts with the nearest one. */
+/** Helpers for the syntax tree. `parents` is ordered from nearest to root. */
 import type { ASTNode } from 'react-native-markdown-display';
 
 const SOURCES_TITLE = 'Sources';

@@ -8,6 +8,7 @@ import type { IconName } from '../../../components/Icon';
 import { IconDisc } from '../../../components/IconDisc';
 import { Text } from '../../../components/Text';
 import { TextLink } from '../../../components/TextLink';
+import { GUIDE_LINKS, type GuideLink } from '../../../domain/guideLinks';
 import {
   getReportRank,
   getReportTitle,
@@ -23,34 +24,34 @@ import { ReportPhoto } from './ReportPhoto';
 
 interface ReportGuidance {
   icon: IconName;
-  articleId: string;
+  guideLink: GuideLink;
   linkTitle: string;
 }
 
 const GUIDANCE: Record<ReportType, ReportGuidance> = {
   closure: {
     icon: 'cancel',
-    articleId: 'flags-and-signs',
+    guideLink: GUIDE_LINKS.closure,
     linkTitle: 'Flags and signs',
   },
   rip: {
     icon: 'waves',
-    articleId: 'rip-currents',
+    guideLink: GUIDE_LINKS.rips,
     linkTitle: 'How to escape a rip',
   },
   shark: {
     icon: 'shark-fin-outline',
-    articleId: 'marine-creatures',
+    guideLink: GUIDE_LINKS.sharks,
     linkTitle: 'Shark safety',
   },
   stinger: {
     icon: 'jellyfish-outline',
-    articleId: 'stingers',
+    guideLink: GUIDE_LINKS.stingers,
     linkTitle: 'How to treat a sting',
   },
   other: {
     icon: 'alert-outline',
-    articleId: 'lifeguard-tips',
+    guideLink: GUIDE_LINKS.beforeSwimming,
     linkTitle: 'Lifeguard tips',
   },
 };
@@ -65,7 +66,7 @@ export const ReportCard = observer(function ReportCard({
   zone,
 }: Props) {
   const navigation = useNavigation();
-  const { icon, articleId, linkTitle } =
+  const { icon, guideLink, linkTitle } =
     GUIDANCE[normaliseReportType(report.type)];
   const rank = getReportRank(report);
   const title = getReportTitle(report);
@@ -110,7 +111,7 @@ export const ReportCard = observer(function ReportCard({
         )}
         <TextLink
           title={linkTitle}
-          onPress={() => navigation.navigate('Article', { articleId })}
+          onPress={() => navigation.navigate('Article', guideLink)}
         />
       </View>
     </Card>

@@ -15,11 +15,11 @@ export function StandingHazardList({ hazards }: Props): JSX.Element {
   const navigation = useNavigation();
   return (
     <View style={styles.list}>
-      {hazards.map(({ title, icon, articleId }) => (
+      {hazards.map(({ title, icon, guideLink }) => (
         <Touchable
           key={title}
           label={`${title}: read the safety advice`}
-          onPress={() => navigation.navigate('Article', { articleId })}
+          onPress={() => navigation.navigate('Article', guideLink)}
           style={styles.target}
         >
           <Chip

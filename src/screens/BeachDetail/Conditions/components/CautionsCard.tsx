@@ -20,26 +20,30 @@ import {
 } from '../../../../domain/conditions/cautions';
 import type { Day } from '../../../../domain/conditions/day';
 import { bindUnits } from '../../../../domain/conditions/wording';
+import { GUIDE_LINKS, type GuideLink } from '../../../../domain/guideLinks';
 import { radius, spacing, useTheme } from '../../../../theme';
 import { UpdateTime } from './UpdateTime';
 
 interface Topic {
   icon: IconName;
-  articleId: string;
+  guideLink: GuideLink;
 }
 
 const TOPICS: Record<CautionKind, Topic> = {
-  thunderstorm: { icon: 'weather-lightning', articleId: 'waves-and-weather' },
-  largeWaves: { icon: 'waves', articleId: 'waves-and-weather' },
-  strongWind: { icon: 'weather-windy', articleId: 'waves-and-weather' },
-  offshoreWind: { icon: 'windsock', articleId: 'waves-and-weather' },
-  lowTide: { icon: 'waves-arrow-up', articleId: 'rip-currents' },
-  sun: { icon: 'weather-sunny-alert', articleId: 'sun-and-children' },
+  thunderstorm: {
+    icon: 'weather-lightning',
+    guideLink: GUIDE_LINKS.thunderstorm,
+  },
+  largeWaves: { icon: 'waves', guideLink: GUIDE_LINKS.roughSea },
+  strongWind: { icon: 'weather-windy', guideLink: GUIDE_LINKS.roughSea },
+  offshoreWind: { icon: 'windsock', guideLink: GUIDE_LINKS.offshoreWind },
+  lowTide: { icon: 'waves-arrow-up', guideLink: GUIDE_LINKS.rips },
+  sun: { icon: 'weather-sunny-alert', guideLink: GUIDE_LINKS.sun },
 };
 
 function CautionRow({
   icon,
-  articleId,
+  guideLink,
   title,
   hours,
   advice,
@@ -50,7 +54,7 @@ function CautionRow({
     <Touchable
       label={`${title}. ${hours}. ${advice}`}
       accessibilityHint="Opens the safety guide"
-      onPress={() => navigation.navigate('Article', { articleId })}
+      onPress={() => navigation.navigate('Article', guideLink)}
       style={[styles.caution, { borderColor: colors.border }]}
     >
       <View style={styles.row}>
@@ -96,7 +100,7 @@ export function CautionsCard({ blocks, day, exposure }: Props): JSX.Element {
       {cautions.length === 0 && (
         <CautionRow
           icon="swim"
-          articleId="lifeguard-tips"
+          guideLink={GUIDE_LINKS.beforeSwimming}
           title="Check the water first"
           hours="Every time you swim"
           advice="A forecast cannot show rips or other hazards. Swim only between the red and yellow flags."
