@@ -21,7 +21,7 @@ export const LIMITS: Fact[] = [
   {
     icon: 'weather-partly-cloudy',
     title: 'Forecasts are estimates',
-    text: 'They come from models of a wide area, and do not show rips. The largest waves can be double the forecast height. Tides are predictions, not for navigation.',
+    text: 'They come from models of a wide area, and do not show rips. Some waves can be twice as high as the forecast. Tides are predictions, not for navigation.',
   },
   {
     icon: 'bell-alert-outline',
@@ -49,12 +49,12 @@ export const PRIVACY: Fact[] = [
   {
     icon: 'server-outline',
     title: 'Kept by Flagside',
-    text: 'The beaches you follow, with a fingerprint of the random ID, until you unfollow them. There is no account, advertising or analytics.',
+    text: 'The beaches you follow, with a scrambled copy of the random ID, until you unfollow them. There is no account, advertising or analytics.',
   },
   {
     icon: 'map-outline',
-    title: 'Sent to Mapbox',
-    text: "Requests for the map area on screen, while you use the Map tab. Mapbox's telemetry is turned off.",
+    title: 'Sent to others',
+    text: "Mapbox receives the area on screen while you use the Map tab. Its telemetry is turned off. A beach's photo loads from the site that publishes it. Both see your network address.",
   },
 ];
 

@@ -100,6 +100,15 @@ test('an old fix shows its age and names no beach', async () => {
   expect(screen.queryByText(/^Near /)).toBeNull();
 });
 
+test('the warning about an old fix precedes its coordinates', async () => {
+  const { device } = await launch();
+  await openEmergency();
+  device.location.setMode('noFix');
+  await advanceTime(190_000);
+  const [firstText] = screen.getAllByText(/an old position|° S$/);
+  expect(firstText).toHaveTextContent('This is an old position');
+});
+
 test('an approximate fix names no beach', async () => {
   await launch((device) => device.location.setMode('approximate'));
   await openEmergency();

@@ -21,12 +21,12 @@ export function EmergencyScreen(): JSX.Element {
       <Notice
         icon="signal-off"
         title="No phone coverage?"
-        text="Try 000 anyway: it uses any network in range. With no network at all, 112 fails too: send someone for help, or use a distress beacon. You cannot text 000."
+        text="Try 000 anyway. It can use any network. If the call fails, send someone for help or use a distress beacon. 112 needs coverage too. You cannot text 000."
       />
       <LinkCard
         icon={<IconDisc icon="heart-pulse" color="danger" fill="dangerFill" />}
         title="How to give CPR"
-        text="If they are unresponsive and not breathing normally"
+        text="If someone does not respond and is not breathing normally"
         onPress={() => openArticle('cpr')}
       />
       <RescueSteps />

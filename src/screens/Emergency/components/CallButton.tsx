@@ -27,10 +27,10 @@ export function CallButton(): JSX.Element {
         </Text>
       </Touchable>
       <Text style={styles.centered}>
-        Ask for <NativeText style={styles.strong}>Police</NativeText> if someone
-        is in the water, or{' '}
-        <NativeText style={styles.strong}>Ambulance</NativeText> if they are
-        hurt or ill.
+        In the water? Ask for{' '}
+        <NativeText style={styles.strong}>Police</NativeText>.{'\n'}
+        Hurt or sick? Ask for{' '}
+        <NativeText style={styles.strong}>Ambulance</NativeText>.
       </Text>
     </View>
   );

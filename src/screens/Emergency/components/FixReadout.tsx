@@ -69,6 +69,13 @@ export const FixReadout = observer(function FixReadout({
 
   return (
     <>
+      {!isFixFresh(fix, nowMs) && (
+        <Notice
+          icon="clock-alert-outline"
+          title="This is an old position"
+          text="If you have moved, give the beach and the nearest road instead. Flagside is looking for a new position."
+        />
+      )}
       <View style={styles.coordinates}>
         <Coordinate name="Latitude" value={formatLatitude(fix.lat)} />
         <Coordinate name="Longitude" value={formatLongitude(fix.lng)} />
@@ -77,13 +84,6 @@ export const FixReadout = observer(function FixReadout({
         Found {formatFixAge(fix, nowMs)} · accurate to about{' '}
         {formatFixAccuracy(fix)}
       </Text>
-      {!isFixFresh(fix, nowMs) && (
-        <Notice
-          icon="clock-alert-outline"
-          title="This is an old position"
-          text="If you have moved since, tell the operator. Flagside is looking for a new one."
-        />
-      )}
       {core.location.isApproximate && (
         <Notice
           icon="map-marker-question-outline"

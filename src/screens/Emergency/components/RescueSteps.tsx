@@ -8,7 +8,7 @@ import { spacing } from '../../../theme';
 const STEPS = [
   {
     title: 'Do not rush in',
-    text: 'Not even for your own child. Keep them in sight and shout to them to float.',
+    text: 'Not even for your own child. Keep watching the person, and shout “Float!”',
   },
   {
     title: 'Get help',
@@ -16,7 +16,7 @@ const STEPS = [
   },
   {
     title: 'Throw something that floats',
-    text: 'A bodyboard, an esky (cool box) or a ball will do.',
+    text: 'Use a bodyboard, an esky (cool box) or a ball.',
   },
 ];
 
@@ -34,7 +34,7 @@ export function RescueSteps(): JSX.Element {
       ))}
       <WarningCard>
         <Text variant="bodyStrong" color="danger">
-          If you must go in, take something that floats. If you cannot swim,
+          Never go in unless you take something that floats. If you cannot swim,
           stay out.
         </Text>
       </WarningCard>
