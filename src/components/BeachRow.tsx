@@ -77,7 +77,11 @@ export const BeachRow = observer(function BeachRow(props: BeachRowProps) {
     >
       <View style={styles.body}>
         <View style={styles.nameLine}>
-          <Text variant="heading" style={styles.shrinking}>
+          <Text
+            variant="heading"
+            maxFontSizeMultiplier={1.7}
+            style={styles.shrinking}
+          >
             {beach.name}
           </Text>
           {isAlertRank(status.reportRank) && (
@@ -115,12 +119,14 @@ export const BeachRow = observer(function BeachRow(props: BeachRowProps) {
 const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
     gap: spacing.xs,
     paddingVertical: spacing.md,
     paddingRight: spacing.md,
   },
-  body: { flex: 1 },
+  // Below this basis a name would break mid-word, so the gauge wraps instead.
+  body: { flexBasis: 170, flexGrow: 1, flexShrink: 1 },
   nameLine: { flexDirection: 'row', alignItems: 'center', gap: 5 },
   statusLine: {
     flexDirection: 'row',

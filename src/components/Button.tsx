@@ -20,6 +20,8 @@ interface Props {
   label?: string;
   icon?: IconName;
   variant?: Variant;
+  /** Limits the growth of `title` where the button must share its row. */
+  maxFontSizeMultiplier?: number;
   style?: StyleProp<ViewStyle>;
   onPress(): void;
 }
@@ -36,6 +38,7 @@ export function Button({
   label = title,
   icon,
   variant = 'primary',
+  maxFontSizeMultiplier = 2,
   style,
   onPress,
 }: Props): JSX.Element {
@@ -55,7 +58,12 @@ export function Button({
       style={[styles.button, variantStyles[variant], style]}
     >
       {icon && <Icon name={icon} color={color} />}
-      <Text variant="bodyStrong" color={color} style={styles.title}>
+      <Text
+        variant="bodyStrong"
+        color={color}
+        maxFontSizeMultiplier={maxFontSizeMultiplier}
+        style={styles.title}
+      >
         {title}
       </Text>
     </Touchable>

@@ -1,11 +1,14 @@
 import type { JSX, PropsWithChildren } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { TimeOfDay } from '../domain/timeOfDay';
 import { radius, spacing, useTheme } from '../theme';
 import { BeachScene } from './BeachScene/BeachScene';
 import type { IconName } from './Icon';
 import { IconDisc } from './IconDisc';
 import { Text } from './Text';
+
+/** Below this height, a large picture would push the buttons out of view. */
+const SHORT_WINDOW_HEIGHT = 700;
 
 interface Props extends PropsWithChildren {
   icon: IconName;
@@ -26,7 +29,9 @@ export function StateMessage({
   children,
 }: Props): JSX.Element {
   const { cardShadow } = useTheme();
-  const size = isCompact ? 124 : 188;
+  const { height } = useWindowDimensions();
+  const isPictureSmall = isCompact || height < SHORT_WINDOW_HEIGHT;
+  const size = isPictureSmall ? 124 : 188;
 
   return (
     <View style={[styles.message, !isCompact && styles.fullScreen]}>
@@ -35,7 +40,11 @@ export function StateMessage({
           <BeachScene seed={icon} timeOfDay={timeOfDay} />
         </View>
         <View style={[styles.badge, cardShadow]}>
-          <IconDisc icon={icon} size={isCompact ? 48 : 58} fill="surface" />
+          <IconDisc
+            icon={icon}
+            size={isPictureSmall ? 48 : 58}
+            fill="surface"
+          />
         </View>
       </View>
       <View style={styles.text} aria-live="polite">

@@ -48,6 +48,71 @@ test('"Patrolled only" leaves out closed and unpatrolled beaches', async ({
   await expect(preview.getBeachRow('Bondi Beach')).toBeVisible();
 });
 
+test("the list follows the control panel's position", async ({
+  page,
+  preview,
+}) => {
+  await preview.launch();
+  await expect(preview.getBeachRow('Bondi Beach')).toBeVisible();
+
+  await page.evaluate("flagside.setPosition('Cottesloe')");
+
+  await expect(preview.getBeachRow('Cottesloe Beach')).toBeVisible();
+});
+
+test("the week's patrols share one axis at doubled text size", async ({
+  page,
+  preview,
+}) => {
+  await preview.launch();
+  await preview.doubleTextSize();
+  await preview.openBeach('Bondi Beach');
+  const tracks = page.getByTestId('patrol-track');
+  await expect(tracks).toHaveCount(7);
+
+  await expect
+    .poll(async () => {
+      const today = await tracks.first().boundingBox();
+      const lastDay = await tracks.last().boundingBox();
+      return Math.abs(today!.x - lastDay!.x);
+    })
+    .toBeLessThan(1);
+});
+
+test.describe('on a 320 pt screen', () => {
+  test.use({ viewport: { width: 320, height: 568 } });
+
+  test('denied location shows Settings without scrolling', async ({
+    preview,
+  }) => {
+    await preview.launch({ query: 'location=denied' });
+
+    await expect(preview.getButton('Settings')).toBeInViewport({ ratio: 0.9 });
+  });
+
+  test('a wide rating leaves room for the name at doubled text size', async ({
+    preview,
+  }) => {
+    await preview.launch();
+    await preview.doubleTextSize();
+
+    const name = await preview.getText('Mackenzies Bay').boundingBox();
+    expect(name?.width).toBeGreaterThan(190);
+  });
+
+  test("a beach's footer stays on one row at doubled text size", async ({
+    preview,
+  }) => {
+    await preview.launch();
+    await preview.doubleTextSize();
+    await preview.openBeach('Bondi Beach');
+
+    const directions = await preview.getButton('Directions').boundingBox();
+    const emergency = await preview.getButton('Emergency').boundingBox();
+    expect(emergency?.y).toBe(directions?.y);
+  });
+});
+
 test.describe('on a device in London', () => {
   test.use({ timezoneId: 'Europe/London' });
 

@@ -142,3 +142,21 @@ test('doubled text', async ({ page, preview }) => {
   await preview.getText('Hazard rating').scrollIntoViewIfNeeded();
   await saveScreenshot(page, 'large-text-overview');
 });
+
+test('regression case 15: an extreme rating at doubled text size', async ({
+  page,
+  preview,
+}) => {
+  await editResponses(page, '**/beaches/nearby*', ({ beaches }) => {
+    const beach = beaches.find(({ name }) => name === 'Clovelly Beach');
+    Object.assign(beach, { hazardRating: 9, hazardLabel: 'extreme' });
+  });
+  await preview.launch();
+  await preview.doubleTextSize();
+  await preview.getButton(/^Directions to/).scrollIntoViewIfNeeded();
+  await saveScreenshot(page, 'large-text-patrol-card');
+  await preview.getBeachRow('Mackenzies Bay').scrollIntoViewIfNeeded();
+  await saveScreenshot(page, 'large-text-unrated');
+  await preview.getBeachRow('Clovelly Beach').scrollIntoViewIfNeeded();
+  await saveScreenshot(page, 'large-text-extreme');
+});

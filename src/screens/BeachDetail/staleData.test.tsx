@@ -85,7 +85,7 @@ test.each([{ type: 'closure' }, { type: 'shark', severity: 'major' }])(
 
     await press('Back');
 
-    expect(screen.getByTestId('patrol-card')).not.toHaveTextContent(/Bondi/);
+    expect(screen.queryByText('Nearest open, patrolled beach')).toBeNull();
   },
 );
 

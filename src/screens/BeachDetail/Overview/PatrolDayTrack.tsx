@@ -1,4 +1,4 @@
-import type { JSX } from 'react';
+import { useState, type JSX } from 'react';
 import { StyleSheet, View, type DimensionValue } from 'react-native';
 import type { PatrolProvider } from '../../../domain/patrolStatus';
 import type { PatrolBar } from '../../../domain/patrolWeek';
@@ -8,6 +8,9 @@ export const PROVIDER_COLORS: Record<PatrolProvider, ColorRole> = {
   paidLifeguards: 'primary',
   volunteerLifesavers: 'chartAccent',
 };
+
+/** Large text can leave a track too narrow to read, so it is then hidden. */
+const MIN_LEGIBLE_WIDTH = 40;
 
 interface Props {
   bars: readonly PatrolBar[];
@@ -25,6 +28,7 @@ export function PatrolDayTrack({
   nowHour,
 }: Props): JSX.Element {
   const { colors } = useTheme();
+  const [isLegible, setIsLegible] = useState(true);
   const toPercent = (hourCount: number): DimensionValue =>
     `${(100 * hourCount) / (lastHour - firstHour)}%`;
   const providers = [...new Set(bars.map((bar) => bar.provider))].sort();
@@ -32,7 +36,13 @@ export function PatrolDayTrack({
     nowHour !== null && firstHour <= nowHour && nowHour <= lastHour;
 
   return (
-    <View testID="patrol-track" style={styles.track}>
+    <View
+      testID="patrol-track"
+      onLayout={({ nativeEvent: { layout } }) =>
+        setIsLegible(layout.width >= MIN_LEGIBLE_WIDTH)
+      }
+      style={[styles.track, !isLegible && styles.hidden]}
+    >
       {(providers.length > 0 ? providers : [null]).map((provider) => (
         <View
           key={provider}
@@ -72,6 +82,7 @@ export function PatrolDayTrack({
 
 const styles = StyleSheet.create({
   track: { flex: 1, height: 20, justifyContent: 'center', gap: 2 },
+  hidden: { opacity: 0 },
   lane: { height: 6, borderRadius: radius.pill },
   bar: { position: 'absolute', height: '100%', borderRadius: radius.pill },
   nowMarker: {

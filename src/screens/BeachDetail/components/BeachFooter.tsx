@@ -30,6 +30,7 @@ export function BeachFooter({ beach }: { beach: BeachSummary }): JSX.Element {
       <Button
         title="Directions"
         icon="directions"
+        maxFontSizeMultiplier={1.4}
         onPress={() => openDirections(beach)}
         style={styles.directions}
       />

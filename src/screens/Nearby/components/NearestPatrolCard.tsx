@@ -19,10 +19,18 @@ import {
 import { brandColors, radius, spacing } from '../../../theme';
 import { PatrolCardArt } from './PatrolCardArt';
 
+/** Larger text would put the card's button over its drawing. */
+const BUTTON_FONT_SCALE = 1.3;
+
 interface CardText {
   eyebrow: string;
   title: string;
   text: string;
+}
+
+/** Prevents a line break between "7:00" and "pm". */
+function joinTimeSuffixes(text: string): string {
+  return text.replace(/ (?=[ap]m\b)/g, '\u00A0');
 }
 
 function CardFrame({
@@ -53,7 +61,7 @@ function CardLines({ eyebrow, title, text }: CardText): JSX.Element {
         {title}
       </Text>
       <Text variant="caption" color={brandColors.onHeader} style={styles.text}>
-        {text}
+        {joinTimeSuffixes(text)}
       </Text>
     </View>
   );
@@ -87,6 +95,7 @@ const BeachCard = observer(function BeachCard({
         title="Directions"
         label={`Directions to ${beach.name}`}
         icon="directions"
+        maxFontSizeMultiplier={BUTTON_FONT_SCALE}
         variant="accent"
         onPress={() => openDirections(beach)}
         style={styles.button}
@@ -108,6 +117,7 @@ function NoPatrolCard(): JSX.Element {
         title="Stay safe"
         label="Read about unpatrolled beaches"
         icon="lifebuoy"
+        maxFontSizeMultiplier={BUTTON_FONT_SCALE}
         variant="accent"
         onPress={() =>
           navigation.navigate('Article', { articleId: 'unpatrolled-beaches' })
