@@ -4,6 +4,9 @@ import asyncio
 from collections.abc import Collection, Hashable, Iterable
 from typing import Generic, TypeVar
 
+from flagside.alerts.recent_changes import RecentChanges
+from flagside.alerts.schemas import BeachChangedMessage
+
 MAX_QUEUED_FRAME_COUNT = 1000
 
 KeyT = TypeVar("KeyT", bound=Hashable)
@@ -77,6 +80,7 @@ class ConnectionRegistry:
         self.connections: set[Connection] = set()
         self.by_device_key = ConnectionIndex[bytes]()
         self.by_beach_id = ConnectionIndex[str]()
+        self._recent_changes = RecentChanges()
 
     def add_connection(self) -> Connection:
         connection = Connection()
@@ -101,4 +105,13 @@ class ConnectionRegistry:
             self.by_beach_id.remove(beach_id, connection)
         for beach_id in watched_beach_ids - connection.watched_beach_ids:
             self.by_beach_id.add(beach_id, connection)
+            if beach_id in self._recent_changes:
+                connection.queue_frame(BeachChangedMessage(beach_id=beach_id).model_dump_json())
         connection.watched_beach_ids = watched_beach_ids
+
+    def notify_watchers(self, beach_id: str) -> None:
+        """Queue `beachChanged` for the current watchers, and remember it for the next ones."""
+        self._recent_changes.add(beach_id)
+        frame = BeachChangedMessage(beach_id=beach_id).model_dump_json()
+        for connection in self.by_beach_id.get_connections(beach_id):
+            connection.queue_frame(frame)

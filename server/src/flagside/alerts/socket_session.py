@@ -69,12 +69,12 @@ class SocketSession:
             self._registry.remove_connection(connection)
 
     def _apply_message(self, connection: Connection, message: HelloMessage | WatchMessage) -> None:
-        self._registry.set_watched_beach_ids(connection, message.beach_ids)
         if isinstance(message, HelloMessage):
             device_key = None if message.push_id is None else derive_device_key(message.push_id)
             self._registry.set_device_key(connection, device_key)
             # The client reads /alerts after it is registered, so no alert falls between the two.
             connection.queue_frame(CATCH_UP_FRAME)
+        self._registry.set_watched_beach_ids(connection, message.beach_ids)
 
     async def _receive_message(self) -> HelloMessage | WatchMessage:
         event = await self._websocket.receive()

@@ -61,8 +61,6 @@ class EventSubscriber:
             connection.queue_frame(CATCH_UP_FRAME)
 
     async def _dispatch_event(self, payload: bytes) -> None:
-        if not self._registry.connections:
-            return
         event = ServerMessage.model_validate_json(payload).root
         frame = event.model_dump_json()
         if isinstance(event, AlertMessage):
@@ -84,6 +82,4 @@ class EventSubscriber:
         async with self._database.connect() as database_connection:
             equivalent_ids = await list_equivalent_ids(database_connection, beach_id)
         for watched_id in equivalent_ids:
-            frame = BeachChangedMessage(beach_id=watched_id).model_dump_json()
-            for connection in self._registry.by_beach_id.get_connections(watched_id):
-                connection.queue_frame(frame)
+            self._registry.notify_watchers(watched_id)
