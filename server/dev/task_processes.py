@@ -1,5 +1,6 @@
 """Runs `flagside` commands on the database and Redis keys of a test or a benchmark."""
 
+import asyncio
 import os
 import subprocess
 import sys
@@ -9,8 +10,11 @@ from pathlib import Path
 from typing import IO
 
 from redis import Redis
+from redis.asyncio import Redis as AsyncRedis
 
 from dev.databases import get_redis_url
+from dev.processes import POLL_INTERVAL_S, START_TIMEOUT_S
+from flagside.alerts.push_sender import get_event_channel
 from flagside.settings import Settings
 
 FLAGSIDE_COMMAND = Path(sys.executable).with_name("flagside")
@@ -35,6 +39,14 @@ def run_flagside(
             yield
         finally:
             process.kill()
+
+
+async def wait_for_subscribers(settings: Settings, expected_count: int = 1) -> None:
+    """Wait until `expected_count` API workers are subscribed to the events."""
+    channel = get_event_channel(settings)
+    async with AsyncRedis.from_url(get_redis_url()) as redis, asyncio.timeout(START_TIMEOUT_S):
+        while await redis.pubsub_numsub(channel) != [(channel.encode(), expected_count)]:  # noqa: ASYNC110
+            await asyncio.sleep(POLL_INTERVAL_S)
 
 
 def delete_redis_keys(prefix: str) -> None:

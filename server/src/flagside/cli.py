@@ -15,7 +15,7 @@ from flagside.imports.duplicate_commands import duplicate_app
 from flagside.migrations.upgrade import install_database
 from flagside.serving import PRODUCTION_APP_FACTORY, serve_app
 from flagside.settings import DatabaseSettings, Settings, load_settings
-from flagside.worker import DEFAULT_THREAD_COUNT, run_scheduler, run_worker
+from flagside.worker import DEFAULT_THREAD_COUNT, MIN_THREAD_COUNT, run_scheduler, run_worker
 
 import_app = typer.Typer(help="Load data from files.", no_args_is_help=True)
 import_app.add_typer(import_commands.import_app)
@@ -55,7 +55,9 @@ def serve_api(
 
 
 @app.command("worker")
-def start_worker(threads: Annotated[int, typer.Option(min=1)] = DEFAULT_THREAD_COUNT) -> None:
+def start_worker(
+    threads: Annotated[int, typer.Option(min=MIN_THREAD_COUNT)] = DEFAULT_THREAD_COUNT,
+) -> None:
     """Run background tasks: alert delivery, operator mail and forecast refreshes."""
     run_worker(load_settings(Settings), SystemClock(), threads)
 

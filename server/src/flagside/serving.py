@@ -18,6 +18,9 @@ MAX_DESCRIPTOR_COUNT = 65_536
 # Longer than the 60 s of common proxies, so that the proxy closes an idle connection first.
 KEEP_ALIVE_TIMEOUT_S = 75
 SHUTDOWN_TIMEOUT_S = 5
+# A worker answers no health check while it imports. At the default of 5 s, a busy host would
+# kill and restart it without end.
+WORKER_HEALTH_CHECK_TIMEOUT_S = 60
 GC_ALLOCATION_THRESHOLD = 20_000
 
 
@@ -59,6 +62,7 @@ def serve_app(app_factory: str, host: str, port: int, worker_count: int = 1) -> 
         server_header=False,
         timeout_graceful_shutdown=SHUTDOWN_TIMEOUT_S,
         timeout_keep_alive=KEEP_ALIVE_TIMEOUT_S,
+        timeout_worker_healthcheck=WORKER_HEALTH_CHECK_TIMEOUT_S,
         ws_max_size=MAX_SOCKET_MESSAGE_BYTES,
         ws_per_message_deflate=False,
     )

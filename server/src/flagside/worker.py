@@ -10,6 +10,8 @@ from flagside.settings import Settings
 from flagside.task_queue import create_task_queue
 
 DEFAULT_THREAD_COUNT = 4
+# Mail and the forecast refresh can each block one thread. Alerts need another.
+MIN_THREAD_COUNT = 3
 
 
 def create_celery_app(settings: Settings, clock: Clock) -> Celery:

@@ -4,9 +4,10 @@ import pytest
 import uvicorn
 from websockets.asyncio.client import connect
 
+from dev.task_processes import wait_for_subscribers
 from flagside.alerts.outbox import record_beach_changes
 from flagside.alerts.tasks import run_delivery
-from tests.alerts.support import BARRIER_ID, Device, wait_for_subscribers
+from tests.alerts.support import BARRIER_ID, Device
 from tests.publishing.conftest import delete_queued_tasks, publisher, settings_overrides
 
 __all__ = ["delete_queued_tasks", "publisher", "settings_overrides"]

@@ -4,11 +4,6 @@ import asyncio
 import json
 import secrets
 
-from redis.asyncio import Redis
-
-from dev.databases import get_redis_url
-from flagside.alerts.push_sender import get_event_channel
-
 TIMEOUT_S = 60
 POLL_INTERVAL_S = 0.01
 # Every device watches this id. Events keep their order, so its change follows all earlier ones.
@@ -19,16 +14,6 @@ async def wait_until(is_ready):
     async with asyncio.timeout(TIMEOUT_S):
         while not await is_ready():  # noqa: ASYNC110 (the state is in another process)
             await asyncio.sleep(POLL_INTERVAL_S)
-
-
-async def wait_for_subscribers(settings, expected_count=1):
-    async with Redis.from_url(get_redis_url()) as redis:
-
-        async def has_expected_count():
-            [(_channel, count)] = await redis.pubsub_numsub(get_event_channel(settings))
-            return count == expected_count
-
-        await wait_until(has_expected_count)
 
 
 class Device:

@@ -9,11 +9,11 @@ from redis.exceptions import RedisError
 
 from dev.databases import get_redis_url
 from dev.processes import SERVER_DIRECTORY
-from dev.task_processes import build_environment
+from dev.task_processes import build_environment, wait_for_subscribers
 from flagside.alerts import subscriber
 from flagside.alerts.push_sender import get_event_channel
 from flagside.alerts.tasks import run_delivery
-from tests.alerts.support import wait_for_subscribers, wait_until
+from tests.alerts.support import wait_until
 from tests.tcp_proxy import run_proxy
 
 

@@ -14,14 +14,18 @@ from websockets.frames import Frame, Opcode
 from dev.databases import get_redis_url
 from dev.mail_server import start_mail_server
 from dev.processes import find_free_port
-from dev.task_processes import build_environment, delete_redis_keys, run_flagside
+from dev.task_processes import (
+    build_environment,
+    delete_redis_keys,
+    run_flagside,
+    wait_for_subscribers,
+)
 from flagside.hazards.write_schemas import ReportPublication
 from flagside.hazards.write_service import publish_report
 from flagside.settings import Settings
 from tests.alerts.support import (
     TIMEOUT_S,
     Device,
-    wait_for_subscribers,
     wait_until,
 )
 from tests.publishing.publisher import PUBLISHER_KEY, Publisher, build_report

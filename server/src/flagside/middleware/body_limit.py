@@ -21,9 +21,13 @@ class BodyLimitMiddleware:
     """Starlette's body limit, with its plain-text 413 replaced by the API's error shape."""
 
     def __init__(self, app: ASGIApp) -> None:
-        self.app = RequestBodyLimitMiddleware(app, DEFAULT_MAX_BODY_BYTES)
+        self.app = app
+        self.limited_app = RequestBodyLimitMiddleware(app, DEFAULT_MAX_BODY_BYTES)
 
     async def __call__(self, scope: Scope, receive: Receive, send: Send) -> None:
+        if scope["type"] != "http":
+            await self.app(scope, receive, send)
+            return
         is_refused = False
 
         async def send_unless_refused(message: Message) -> None:
@@ -32,7 +36,7 @@ class BodyLimitMiddleware:
             if not is_refused:
                 await send(message)
 
-        await self.app(scope, receive, send_unless_refused)
+        await self.limited_app(scope, receive, send_unless_refused)
         if is_refused:
             response = build_error_response(
                 HTTPStatus.REQUEST_ENTITY_TOO_LARGE,
