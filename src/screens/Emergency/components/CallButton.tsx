@@ -27,7 +27,7 @@ export function CallButton(): JSX.Element {
         </Text>
       </Touchable>
       <Text style={styles.centered}>
-        In the water? Ask for{' '}
+        Water rescue? Ask for{' '}
         <NativeText style={styles.strong}>Police</NativeText>.{'\n'}
         Hurt or sick? Ask for{' '}
         <NativeText style={styles.strong}>Ambulance</NativeText>.
