@@ -27,7 +27,13 @@ class Beach(PositionMixin, Base):
             postgresql_using="gist",
             postgresql_where=text("roster_end_date IS NOT NULL"),
         ),
-        Index("ix_beaches_lat_lng", "lat", "lng"),
+        # The included columns let the map choose its pins without reading the table.
+        Index(
+            "ix_beaches_lat_lng",
+            "lat",
+            "lng",
+            postgresql_include=["id", "timezone", "roster_end_date"],
+        ),
         build_gin_index("beaches", "search_name"),
         build_gin_index("beaches", "search_area"),
         build_gin_index("beaches", "search_vector", "tsvector_ops"),

@@ -31,6 +31,12 @@ class HazardReport(Base):
             "beach_id",
             text("LEAST(lifted_at, expires_at, 'infinity'::timestamp with time zone)"),
         ),
+        # The map lists the closures in force at every beach.
+        Index(
+            "ix_hazard_reports_closure_end",
+            text("LEAST(lifted_at, expires_at, 'infinity'::timestamp with time zone)"),
+            postgresql_where=text("type = 'closure'"),
+        ),
     )
 
     id: Mapped[str] = mapped_column(primary_key=True)

@@ -90,7 +90,12 @@ def create_beaches() -> None:
         postgresql_using="gist",
         postgresql_where=sa.text("roster_end_date IS NOT NULL"),
     )
-    op.create_index("ix_beaches_lat_lng", "beaches", ["lat", "lng"])
+    op.create_index(
+        "ix_beaches_lat_lng",
+        "beaches",
+        ["lat", "lng"],
+        postgresql_include=["id", "timezone", "roster_end_date"],
+    )
     create_gin_index("beaches", "search_name")
     create_gin_index("beaches", "search_area")
     create_gin_index("beaches", "search_vector", "tsvector_ops")
@@ -142,6 +147,12 @@ def create_hazard_reports() -> None:
         "ix_hazard_reports_beach_id_end",
         "hazard_reports",
         ["beach_id", sa.text("LEAST(lifted_at, expires_at, 'infinity'::timestamptz)")],
+    )
+    op.create_index(
+        "ix_hazard_reports_closure_end",
+        "hazard_reports",
+        [sa.text("LEAST(lifted_at, expires_at, 'infinity'::timestamptz)")],
+        postgresql_where=sa.text("type = 'closure'"),
     )
 
 
