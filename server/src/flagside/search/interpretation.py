@@ -26,6 +26,7 @@ STATES_BY_SUFFIX = {
     "australia": None,
 }
 MAX_LOCALITY_WORD_COUNT = 3
+_LAST_WORDS_OF_BEACH_NAMES = frozenset({"bay", "beach", "cove"})
 # Last words that the user may not have finished typing.
 _UNFINISHED_STOP_WORDS = frozenset({"b", "be", "bea", "beac"})
 
@@ -56,12 +57,23 @@ def interpret_query(query: str) -> list[Interpretation]:
     return list(dict.fromkeys(interpretations))
 
 
+def interpret_leading_name(query: str) -> list[Interpretation]:
+    """Ignore the words after a beach's name: "cylinder beach straddie" gives "cylinder"."""
+    words, state = _split_state(split_words(query))
+    return [
+        Interpretation(normalise_words(words[: index + 1]), state)
+        for index in range(1, len(words) - 1)
+        if words[index] in _LAST_WORDS_OF_BEACH_NAMES
+    ][:1]
+
+
 def _split_state(words: list[str]) -> tuple[list[str], str | None]:
     """Remove the longest suffix of `words` that names a state and leaves a word."""
     for index in range(1, len(words)):
         suffix = " ".join(words[index:])
-        if suffix in STATES_BY_SUFFIX:
-            return words[:index], STATES_BY_SUFFIX[suffix]
+        for state_name in (suffix, suffix.removesuffix(" australia")):
+            if state_name in STATES_BY_SUFFIX:
+                return words[:index], STATES_BY_SUFFIX[state_name]
     return words, None
 
 

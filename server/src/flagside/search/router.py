@@ -21,4 +21,4 @@ async def search_beaches_and_places(
 ) -> SearchResults:
     """Find up to 20 beaches, by name or area, and up to 3 places, best match first."""
     async with database.connect() as connection:
-        return await service.search(connection, query, patrol_filter, now)
+        return await service.search_catalogue(connection, query, patrol_filter, now)

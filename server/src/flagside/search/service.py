@@ -4,7 +4,7 @@ from sqlalchemy.ext.asyncio import AsyncConnection
 
 from flagside.places.schemas import Place
 from flagside.search.beach_list import list_beaches
-from flagside.search.interpretation import interpret_query
+from flagside.search.interpretation import interpret_leading_name, interpret_query
 from flagside.search.patrol_filter import PatrolFilter
 from flagside.search.repository import PLACE_LIMIT, Matches, find_literal_matches, find_typo_matches
 from flagside.search.schemas import SearchResults
@@ -12,7 +12,7 @@ from flagside.search.schemas import SearchResults
 BEACH_LIMIT = 20
 
 
-async def search(
+async def search_catalogue(
     connection: AsyncConnection, query: str, patrol_filter: PatrolFilter | None, now: datetime
 ) -> SearchResults:
     """Search in at most three statements: literal matches, typos, and the beaches' list items."""
@@ -22,12 +22,12 @@ async def search(
 
 
 async def find_matches(connection: AsyncConnection, query: str) -> Matches:
-    """Match `query` as typed, and as a typo only if that finds nothing on the coast."""
+    """Match `query` as typed, and loosely only if that finds nothing on the coast."""
     interpretations = interpret_query(query)
     literal = await find_literal_matches(connection, interpretations)
     if literal.beaches.ids or any(match.is_coastal for match in literal.places):
         return literal
-    typos = await find_typo_matches(connection, interpretations)
+    typos = await find_typo_matches(connection, interpretations + interpret_leading_name(query))
     literal_ids = {match.place.id for match in literal.places}
     typo_places = [match for match in typos.places if match.place.id not in literal_ids]
     return Matches(beaches=typos.beaches, places=(literal.places + typo_places)[:PLACE_LIMIT])
