@@ -129,3 +129,19 @@ def test_openapi_document_describes_every_server_message():
     message_types = set(schemas["ServerMessage"]["discriminator"]["mapping"])
 
     assert message_types == {"alert", "alertWithdrawn", "beachChanged", "catchUp", "heartbeat"}
+
+
+async def test_send_on_a_socket_that_the_server_closed_ends_the_session(app):
+    events = asyncio.Queue()
+    events.put_nowait({"type": "websocket.connect"})
+    hello = '{"type": "hello", "pushId": null, "beachIds": []}'
+    events.put_nowait({"type": "websocket.receive", "text": hello})
+
+    async def refuse_frames(message):
+        if message["type"] == "websocket.send":
+            raise RuntimeError  # As Uvicorn does after an oversized message.
+
+    scope = {"type": "websocket", "path": "/events", "headers": [], "query_string": b""}
+    await app(scope, events.get, refuse_frames)
+
+    assert app.state.connection_registry.connections == set()
