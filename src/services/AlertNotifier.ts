@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import type { Alert } from '../api/generated';
+import type { Alert, AlertWithdrawnMessage } from '../api/generated';
 import { describeAlert } from '../domain/alertText';
 import { DAY_MS } from '../domain/durations';
 import { isReportActive } from '../domain/hazardReports';
@@ -20,39 +20,26 @@ const recordSchema = z.object({
 
 const logSchema = z.object({
   checkedAtMs: z.number().nullable(),
-  /** The latest notification of each report. */
+  /** The alerts that were shown, or that the server withdrew before that. */
   records: z.array(recordSchema),
 });
 
 type AlertRecord = z.infer<typeof recordSchema>;
 type AlertLog = z.infer<typeof logSchema>;
-/** Mutates `log`. */
-type LogUpdate = (log: AlertLog) => Promise<void>;
 
-/**
- * The app and the background task each have a notifier, in one JavaScript
- * runtime. With one queue between them, they cannot both show an alert.
- */
-const sharedQueues = new WeakMap<PushService, TaskQueue>();
-
-function getSharedQueue(push: PushService): TaskQueue {
-  const queue = sharedQueues.get(push) ?? new TaskQueue();
-  sharedQueues.set(push, queue);
-  return queue;
+function hasRecord(log: AlertLog, key: string): boolean {
+  return log.records.some((record) => record.key === key);
 }
 
 /** Shows each alert once, and withdraws it when it no longer applies. */
 export class AlertNotifier {
   private readonly entry: StoredValue<AlertLog>;
-  /** Includes requests, so that a response cannot undo a newer message. */
-  private readonly tasks = new TaskQueue();
-  private readonly logUpdates: TaskQueue;
+  private readonly logUpdates = new TaskQueue();
   /** Takes precedence over `entry` after a failed write. */
   private unwrittenLog: AlertLog | null = null;
 
   constructor(private readonly services: AppServices) {
     this.entry = new StoredValue(services.storage, 'alerts/log', logSchema);
-    this.logUpdates = getSharedQueue(services.push);
   }
 
   async readCheckedAtMs(): Promise<number | null> {
@@ -60,41 +47,48 @@ export class AlertNotifier {
   }
 
   show(alert: Alert): Promise<void> {
-    return this.queueUpdate((log) => this.showIfNew(log, alert));
+    return this.updateLog((log) => this.showIfNew(log, alert));
   }
 
-  withdraw(key: string): Promise<void> {
-    return this.queueUpdate((log) =>
-      this.withdrawMatching(log, (record) => record.key === key),
-    );
+  /** Also keeps `key` silent if its alert is delivered afterwards. */
+  withdraw({ key, reportId }: AlertWithdrawnMessage): Promise<void> {
+    return this.updateLog(async (log) => {
+      await this.withdrawMatching(log, (record) => record.key === key);
+      if (!hasRecord(log, key)) {
+        const withdrawnAtMs = this.services.clock.getNowMs();
+        log.records.push({ reportId, key, withdrawnAtMs });
+      }
+    });
   }
 
   withdrawAll(): Promise<void> {
-    return this.queueUpdate((log) => this.withdrawMatching(log, () => true));
+    return this.updateLog((log) => this.withdrawMatching(log, () => true));
   }
 
-  /** Makes the notifications match the result of `fetchAlerts`. */
-  reconcile(fetchAlerts: () => Promise<Alert[]>): Promise<void> {
-    return this.tasks.run(async () => {
-      const previousCheckMs = await this.readCheckedAtMs();
-      const alerts = await fetchAlerts();
-      await this.updateLog(async (log) => {
-        // Android suspends the app's request in the background, so its response
-        // can be hours older than one that the background task has applied.
-        if (log.checkedAtMs === previousCheckMs) {
-          await this.applyAlerts(log, alerts);
-        }
-      });
+  /**
+   * Makes the notifications match the result of `fetchAlerts`. If the log
+   * changes during the request, the response can be older, and is fetched again.
+   */
+  async reconcile(fetchAlerts: () => Promise<Alert[]>): Promise<Alert[]> {
+    const previousText = JSON.stringify(await this.readLog());
+    const alerts = await fetchAlerts();
+    const isApplied = await this.updateLog(async (log) => {
+      const isCurrent = JSON.stringify(log) === previousText;
+      if (isCurrent) {
+        await this.applyAlerts(log, alerts);
+      }
+      return isCurrent;
     });
+    return isApplied ? alerts : this.reconcile(fetchAlerts);
   }
 
   private async applyAlerts(log: AlertLog, alerts: Alert[]): Promise<void> {
     const nowMs = this.services.clock.getNowMs();
     const keys = new Set(alerts.map(({ key }) => key));
-    await this.withdrawMatching(log, ({ key }) => !keys.has(key));
     for (const alert of alerts) {
       await this.showIfNew(log, alert);
     }
+    await this.withdrawMatching(log, ({ key }) => !keys.has(key));
     log.checkedAtMs = nowMs;
     log.records = log.records.filter(
       ({ key, withdrawnAtMs }) =>
@@ -106,7 +100,7 @@ export class AlertNotifier {
     const { push, clock } = this.services;
     const { key, reportId, beachId } = alert;
     if (
-      log.records.some((record) => record.key === key) ||
+      hasRecord(log, key) ||
       !isReportActive(alert, clock.getNowMs()) ||
       // Left unrecorded, the alert shows once notifications are allowed again.
       (await push.getPermission()) !== 'granted'
@@ -114,9 +108,11 @@ export class AlertNotifier {
       return;
     }
     await push.showNotification({ reportId, beachId, ...describeAlert(alert) });
-    log.records = log.records
-      .filter((record) => record.reportId !== reportId)
-      .concat({ reportId, key, withdrawnAtMs: null });
+    // The notification has replaced any earlier one of the same report.
+    log.records
+      .filter((record) => record.reportId === reportId)
+      .forEach((record) => (record.withdrawnAtMs ??= clock.getNowMs()));
+    log.records.push({ reportId, key, withdrawnAtMs: null });
   }
 
   private async withdrawMatching(
@@ -132,17 +128,15 @@ export class AlertNotifier {
     }
   }
 
-  private queueUpdate(update: LogUpdate): Promise<void> {
-    return this.tasks.run(() => this.updateLog(update));
-  }
-
-  /** Writes what `update` has changed, even if it then rejects. */
-  private updateLog(update: LogUpdate): Promise<void> {
+  /** Writes what `update` has changed in `log`, even if it then rejects. */
+  private updateLog<Result>(
+    update: (log: AlertLog) => Promise<Result>,
+  ): Promise<Result> {
     return this.logUpdates.run(async () => {
       const log = await this.readLog();
       const previousText = JSON.stringify(log);
       try {
-        await update(log);
+        return await update(log);
       } finally {
         if (JSON.stringify(log) !== previousText) {
           await this.writeLog(log);
@@ -165,4 +159,16 @@ export class AlertNotifier {
       this.unwrittenLog = log;
     }
   }
+}
+
+const notifiers = new WeakMap<PushService, AlertNotifier>();
+
+/**
+ * Returns the device's one notifier. The app and the background task run in one
+ * JavaScript runtime, and with two they could both show an alert.
+ */
+export function getAlertNotifier(services: AppServices): AlertNotifier {
+  const notifier = notifiers.get(services.push) ?? new AlertNotifier(services);
+  notifiers.set(services.push, notifier);
+  return notifier;
 }

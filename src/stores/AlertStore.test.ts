@@ -78,6 +78,33 @@ test('an escalation to a closure notifies again, in place of the first notificat
   expect(listVisibleTitles(stores)).toEqual([CLOSURE_TITLE]);
 });
 
+test('a withdrawn report notifies again under a new key', async () => {
+  const stores = await startAsFollower();
+  await publish(stores, CLOSURE);
+  await sendHeartbeat(stores);
+  const [alert] = stores.saved.alerts.listedAlerts;
+  stores.alertServer.lift(CLOSURE);
+
+  stores.alertServer.openSockets[0].emit({
+    type: 'alert',
+    alert: { ...alert, key: 'new-key' },
+  });
+  await runTimers();
+
+  expect(listShownTitles(stores)).toEqual([CLOSURE_TITLE, CLOSURE_TITLE]);
+  expect(listVisibleTitles(stores)).toEqual([CLOSURE_TITLE]);
+});
+
+test('an alert updates the saved list although no screen shows it', async () => {
+  const stores = await startAsFollower();
+
+  await publish(stores, CLOSURE);
+  await sendHeartbeat(stores);
+
+  const [{ snapshot }] = stores.saved.statuses.rows;
+  expect(snapshot.data.activeReports).toEqual([CLOSURE]);
+});
+
 test('lifting a report withdraws its notification', async () => {
   const stores = await startAsFollower();
   await publish(stores, CLOSURE);
@@ -163,6 +190,70 @@ test('a slow response does not withdraw an alert that was published after it', a
   expect(listVisibleTitles(stores)).toEqual([CLOSURE_TITLE]);
 });
 
+test('an alert does not wait for a check whose request hangs', async () => {
+  const stores = await startAsFollower();
+  stores.server.setMode('frozen', /^\/alerts/);
+  await sendHeartbeat(stores);
+
+  await publish(stores, CLOSURE);
+
+  expect(listVisibleTitles(stores)).toEqual([CLOSURE_TITLE]);
+});
+
+test('a slow response does not show an alert that was lifted after it', async () => {
+  const stores = await startAsFollower();
+  stores.alertServer.dropsEvents = true;
+  await publish(stores, CLOSURE);
+  stores.server.setMode('slow', /^\/alerts/);
+  await sendHeartbeat(stores);
+
+  stores.alertServer.dropsEvents = false;
+  stores.alertServer.lift(CLOSURE);
+  await runTimers(2 * SLOW_REPLY_MS);
+
+  expect(listShownTitles(stores)).toEqual([]);
+});
+
+test('a late repeat of a major report does not replace its closure', async () => {
+  const stores = await startAsFollower();
+  const majorReport = buildReport({ severity: 'major' });
+  await publish(stores, majorReport);
+  await publish(stores, CLOSURE);
+
+  await publish(stores, majorReport);
+
+  expect(listVisibleTitles(stores)).toEqual([CLOSURE_TITLE]);
+});
+
+test('checks that are requested during a check share one request', async () => {
+  const stores = await startAsFollower();
+  stores.server.setMode('slow', /^\/alerts/);
+  await sendHeartbeat(stores);
+  stores.server.requests.length = 0;
+
+  await sendHeartbeat(stores);
+  await sendHeartbeat(stores);
+  await runTimers(3 * SLOW_REPLY_MS);
+
+  expect(stores.server.listRequestUrls(/^\/alerts/)).toHaveLength(1);
+});
+
+test('alerts resume in the foreground after the storage was locked at launch', async () => {
+  const stores = await startAsFollower();
+  jest.spyOn(console, 'warn').mockImplementation(() => {});
+  jest
+    .spyOn(stores.device.storage, 'getAllKeys')
+    .mockRejectedValue(new Error('The database is locked'));
+  await restartStores(stores);
+  await publish(stores, CLOSURE);
+
+  jest.restoreAllMocks();
+  stores.device.lifecycle.leaveAndReturn();
+  await runTimers();
+
+  expect(listShownTitles(stores)).toEqual([CLOSURE_TITLE]);
+});
+
 test('an alert that was blocked shows once notifications are allowed again', async () => {
   const stores = await startAsFollower();
   stores.device.push.setPermission('denied');
@@ -184,6 +275,30 @@ test('an alert does not repeat while the storage is full', async () => {
   await sendHeartbeat(stores);
 
   expect(listShownTitles(stores)).toEqual([CLOSURE_TITLE]);
+});
+
+test('background fetches do not repeat an alert while the storage is full', async () => {
+  const stores = await startAsFollower();
+  stores.stop();
+  failWrites(stores, /^alerts\//);
+  await publish(stores, CLOSURE);
+
+  await checkAlertsInBackground(stores.services);
+  await checkAlertsInBackground(stores.services);
+
+  expect(listShownTitles(stores)).toEqual([CLOSURE_TITLE]);
+});
+
+test('a slow background fetch does not withdraw an alert that the app showed since', async () => {
+  const stores = await startAsFollower();
+  stores.server.setMode('slow', /^\/alerts/);
+  void checkAlertsInBackground(stores.services);
+  await runTimers();
+
+  await publish(stores, CLOSURE);
+  await runTimers(2 * SLOW_REPLY_MS);
+
+  expect(listVisibleTitles(stores)).toEqual([CLOSURE_TITLE]);
 });
 
 test('the app does not repeat an alert that the headless task showed', async () => {

@@ -1,12 +1,16 @@
-import { makeAutoObservable, runInAction } from 'mobx';
+import { makeAutoObservable, observableRef, runInAction } from 'mobx';
 import { z } from 'zod';
 import { ApiError } from '../api/ApiError';
 import { FollowApi } from '../api/FollowApi';
-import type { Alert } from '../api/generated';
-import { AlertNotifier } from '../services/AlertNotifier';
+import type { Alert, AlertWithdrawnMessage } from '../api/generated';
+import {
+  getAlertNotifier,
+  type AlertNotifier,
+} from '../services/AlertNotifier';
 import { logFailure } from '../services/logger';
 import type { PushPermission } from '../services/PushService';
 import { StoredValue } from '../services/StoredValue';
+import { TaskQueue } from '../services/TaskQueue';
 import type { CoreStores } from './CoreStores';
 import type { SavedListStore } from './SavedListStore';
 
@@ -15,6 +19,10 @@ export class AlertStore {
   permission: PushPermission = 'unknown';
   /** When the server last listed the alerts, to the app or in the background. */
   checkedAtMs: number | null = null;
+  /** The result of the latest successful check. */
+  listedAlerts: Alert[] = [];
+  private queuedCheck: Promise<void> | null = null;
+  private readonly checks = new TaskQueue();
   private readonly notifier: AlertNotifier;
   private readonly followApi: FollowApi;
   private readonly hasFollowedEntry: StoredValue<boolean>;
@@ -23,14 +31,18 @@ export class AlertStore {
     private readonly core: CoreStores,
     private readonly list: SavedListStore,
   ) {
-    this.notifier = new AlertNotifier(core.services);
+    this.notifier = getAlertNotifier(core.services);
     this.followApi = new FollowApi(core.api);
     this.hasFollowedEntry = new StoredValue(
       core.services.storage,
       'alerts/hasFollowed',
       z.boolean(),
     );
-    makeAutoObservable<this, 'core'>(this, { core: false });
+    makeAutoObservable<this, 'core' | 'queuedCheck'>(this, {
+      core: false,
+      queuedCheck: false,
+      listedAlerts: observableRef,
+    });
   }
 
   /** Reads what can have changed while the app was in the background. */
@@ -59,24 +71,16 @@ export class AlertStore {
     return true;
   }
 
-  /** Shows the active alerts that are new, and withdraws those that ended. */
-  async check(): Promise<void> {
-    if (this.list.status !== 'ready') {
-      return;
-    }
-    try {
-      if (this.list.hasFollows) {
-        await this.notifier.reconcile(() => this.fetchAlerts());
-      } else {
-        await this.notifier.withdrawAll();
-      }
-    } catch (error) {
-      // A failed request is routine, and shows as an old `checkedAtMs`.
-      if (!(error instanceof ApiError)) {
-        logFailure('Checking for alerts', error);
-      }
-    }
-    await this.readCheckedAtMs();
+  /**
+   * Shows the active alerts that are new, and withdraws those that ended. Calls
+   * during a check share one further check.
+   */
+  check(): Promise<void> {
+    this.queuedCheck ??= this.checks.run(() => {
+      this.queuedCheck = null;
+      return this.runCheck();
+    });
+    return this.queuedCheck;
   }
 
   show(alert: Alert): void {
@@ -87,10 +91,30 @@ export class AlertStore {
     }
   }
 
-  withdraw(key: string): void {
+  withdraw(message: AlertWithdrawnMessage): void {
     this.notifier
-      .withdraw(key)
+      .withdraw(message)
       .catch((error) => logFailure('Withdrawing an alert', error));
+  }
+
+  private async runCheck(): Promise<void> {
+    if (this.list.status !== 'ready') {
+      return;
+    }
+    try {
+      if (this.list.hasFollows) {
+        const alerts = await this.notifier.reconcile(() => this.fetchAlerts());
+        runInAction(() => (this.listedAlerts = alerts));
+      } else {
+        await this.notifier.withdrawAll();
+      }
+    } catch (error) {
+      // A failed request is routine, and shows as an old `checkedAtMs`.
+      if (!(error instanceof ApiError)) {
+        logFailure('Checking for alerts', error);
+      }
+    }
+    await this.readCheckedAtMs();
   }
 
   /**

@@ -124,13 +124,69 @@ test.each(['{"type": "newFeature"}', '{"type": "alert"}', '<html>'])(
   },
 );
 
-test('an alert reloads its beach although the server missed the watch', async () => {
-  const { saved, alertServer } = await startAsFollower();
+test('a change that preceded the watch causes a reload', async () => {
+  const { saved, alertServer } = await startStores();
   const onChange = jest.fn();
+  alertServer.publish(CLOSURE);
 
   saved.liveUpdates.watch(['bondi'], onChange);
+  await runTimers();
+
+  expect(onChange).toHaveBeenCalledTimes(1);
+});
+
+test('a return from the background adds no reload to that of the screen', async () => {
+  const { device, onChange } = await startWatching();
+
+  device.lifecycle.leaveAndReturn();
+  await runTimers();
+
+  expect(onChange).not.toHaveBeenCalled();
+});
+
+test('a change while the socket is connecting causes a reload', async () => {
+  const { device, alertServer, onChange } = await startWatching();
+
+  device.lifecycle.leaveAndReturn();
   alertServer.publish(CLOSURE);
   await runTimers();
 
   expect(onChange).toHaveBeenCalledTimes(1);
+});
+
+test('a first socket that needed a retry reloads what is watched', async () => {
+  const { device, alertServer, onChange } = await startWatching();
+  alertServer.refusesSockets = true;
+  device.lifecycle.leaveAndReturn();
+
+  alertServer.refusesSockets = false;
+  await runTimers(2000);
+
+  expect(onChange).toHaveBeenCalledTimes(1);
+});
+
+test('a catch-up on an established socket reloads what is watched', async () => {
+  const { alertServer, onChange } = await startWatching();
+
+  alertServer.openSockets[0].emit({ type: 'catchUp' });
+  await runTimers();
+
+  expect(onChange).toHaveBeenCalledTimes(1);
+});
+
+test('a closure and its lifting that only heartbeats find cause one reload each', async () => {
+  const { saved, alertServer } = await startAsFollower();
+  const onChange = jest.fn();
+  saved.liveUpdates.watch(['bondi'], onChange);
+  alertServer.dropsEvents = true;
+  const reloadCounts = [];
+
+  for (const action of ['publish', 'publish', 'lift']) {
+    alertServer[action](CLOSURE);
+    alertServer.openSockets[0].emit({ type: 'heartbeat' });
+    await runTimers();
+    reloadCounts.push(onChange.mock.calls.length);
+  }
+
+  expect(reloadCounts).toEqual([1, 1, 2]);
 });

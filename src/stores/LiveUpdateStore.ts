@@ -1,5 +1,5 @@
 import { observable, reaction, runInAction } from 'mobx';
-import type { ServerMessage } from '../api/generated';
+import type { Alert, ServerMessage } from '../api/generated';
 import { EventConnection } from '../services/EventConnection';
 import { logFailure } from '../services/logger';
 import type { Unsubscribe } from '../services/Unsubscribe';
@@ -19,6 +19,15 @@ interface Watcher {
   onChange(): void;
 }
 
+/** Returns the beach of each alert that is in only one of the two lists. */
+function listChangedBeachIds(first: Alert[], second: Alert[]): string[] {
+  const isIn = (alerts: Alert[], { key }: Alert): boolean =>
+    alerts.some((alert) => alert.key === key);
+  return [...first, ...second]
+    .filter((alert) => isIn(first, alert) !== isIn(second, alert))
+    .map(({ beachId }) => beachId);
+}
+
 /** The `/events` socket: alerts, and changes to the beaches on screen. */
 export class LiveUpdateStore {
   private readonly watchers = observable.set<Watcher>([], { deep: false });
@@ -26,6 +35,11 @@ export class LiveUpdateStore {
   private readonly connection: EventConnection;
   /** The server closes a socket whose first message is not the hello. */
   private isHelloSent = false;
+  /**
+   * Screens reload at `start`, and the server repeats a beach's recent change
+   * when it is first watched, so the first socket's catch-up needs no reload.
+   */
+  private isFirstCatchUp = true;
 
   constructor(
     private readonly core: CoreStores,
@@ -40,8 +54,11 @@ export class LiveUpdateStore {
         void this.sendHello();
       },
       onMessage: (message) => this.handleMessage(message),
-      // Alerts still arrive on a network that blocks sockets.
-      onRetry: () => alerts.check(),
+      onRetry: () => {
+        this.isFirstCatchUp = false;
+        // Alerts still arrive on a network that blocks sockets.
+        void alerts.check();
+      },
     });
   }
 
@@ -57,12 +74,19 @@ export class LiveUpdateStore {
         () => this.sendWatch(),
         { delay: WATCH_DELAY_MS },
       ),
+      // A check finds what the socket missed while it was blocked or Redis was down.
+      reaction(
+        () => this.alerts.listedAlerts,
+        (alerts, previousAlerts) =>
+          this.markChanged(listChangedBeachIds(alerts, previousAlerts)),
+      ),
       reaction(
         () => [...this.changedIds],
         () => this.notifyWatchers(),
         { delay: RELOAD_DELAY_MS },
       ),
     ];
+    this.isFirstCatchUp = true;
     this.connection.connect();
     return () => {
       stopReactions.forEach((stop) => stop());
@@ -106,17 +130,18 @@ export class LiveUpdateStore {
     switch (message.type) {
       case 'alert':
         this.alerts.show(message.alert);
-        // A screen that has only just opened can have missed `beachChanged`.
-        this.markChanged([message.alert.beachId]);
         break;
       case 'alertWithdrawn':
-        this.alerts.withdraw(message.key);
+        this.alerts.withdraw(message);
         break;
       case 'beachChanged':
         this.markChanged([message.beachId]);
         break;
       case 'catchUp':
-        this.markChanged(this.listWatchedIds());
+        if (!this.isFirstCatchUp) {
+          this.markChanged(this.listWatchedIds());
+        }
+        this.isFirstCatchUp = false;
         void this.alerts.check();
         break;
       case 'heartbeat':

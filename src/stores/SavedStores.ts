@@ -1,3 +1,4 @@
+import { reaction } from 'mobx';
 import type { Unsubscribe } from '../services/Unsubscribe';
 import { AlertStore } from './AlertStore';
 import type { BeachDetailStore } from './BeachDetailStore';
@@ -50,8 +51,13 @@ export class SavedStores {
       lifecycle.isForeground && connectivity.isDeviceConnected;
     const canSync = (): boolean => isActive() && isConnected();
 
-    void this.list.restore().then(() => this.statuses.resource.restore());
     const stopFunctions = [
+      // iOS can launch the app in the background while its storage is locked.
+      reaction(
+        () => lifecycle.isForeground,
+        () => this.list.restore().then(() => this.statuses.resource.restore()),
+        { fireImmediately: true },
+      ),
       runWhile(isActive, () => {
         void this.alerts.refreshState();
         return this.prefetcher.start();
@@ -61,6 +67,11 @@ export class SavedStores {
         return this.followSync.start();
       }),
       runWhile(canSync, () => this.statuses.start()),
+      // The list that shows offline must not predate an alert.
+      reaction(
+        () => this.alerts.listedAlerts.map(({ key }) => key).join(),
+        () => this.statuses.load(),
+      ),
       runWhile(isConnected, () => this.liveUpdates.start()),
     ];
     return () => stopFunctions.forEach((stop) => stop());

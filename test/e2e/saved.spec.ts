@@ -1,6 +1,8 @@
 import { expect, test } from './support/saved';
 
 const EMPTY_TEXT = 'Tap the star on any beach to keep it here.';
+/** Time for the worker to announce a closure that no socket is watching. */
+const ANNOUNCEMENT_MS = 2000;
 
 test.beforeEach(({ preview }) => preview.launch());
 
@@ -39,6 +41,30 @@ test('lifting a closure withdraws its notification and updates the open list', a
 
   await expect(notification).toBeHidden();
   await expect(preview.getBeachRow('Bondi Beach')).not.toContainText('Closed');
+});
+
+test('a closure that is published while Nearby is loading still shows', async ({
+  page,
+  preview,
+  saved,
+}) => {
+  await expect(preview.getBeachRow('Bondi Beach')).toBeVisible();
+  // A cached list would be watched before the request is sent.
+  await page.addInitScript('localStorage.clear()');
+  await page.route(
+    '**/beaches/nearby?*',
+    async (route) => {
+      const response = await route.fetch();
+      await saved.closeBeach('bondi-beach');
+      await page.waitForTimeout(ANNOUNCEMENT_MS);
+      await route.fulfill({ response });
+    },
+    { times: 1 },
+  );
+
+  await preview.launch();
+
+  await expect(preview.getBeachRow('Bondi Beach')).toContainText('Closed');
 });
 
 test('acceptance check 6: a swipe removes a beach, and Undo brings it back', async ({

@@ -12,6 +12,7 @@ import { buildErrorResponse, type FakeServer } from './FakeServer';
 
 const FOLLOW_PATH = /^\/follows\/([^/]+)$/;
 const MAX_ID_COUNT = 200;
+const CHANGE_RETENTION_MS = 60_000;
 
 /** The server's end of one `/events` socket. */
 export class FakeSocket {
@@ -19,11 +20,17 @@ export class FakeSocket {
   pushId: string | null = null;
   beachIds: string[] = [];
 
-  constructor(readonly listeners: EventSocketListeners) {}
+  constructor(
+    readonly listeners: EventSocketListeners,
+    private readonly isRecentlyChanged: (beachId: string) => boolean,
+  ) {}
 
   /** Receives `text` from the app. */
   send(text: string): void {
     const message: ClientMessage = JSON.parse(text);
+    message.beachIds
+      .filter((id) => !this.beachIds.includes(id) && this.isRecentlyChanged(id))
+      .forEach((beachId) => this.emit({ type: 'beachChanged', beachId }));
     this.beachIds = message.beachIds;
     if (message.type === 'hello') {
       this.pushId = message.pushId;
@@ -53,6 +60,9 @@ export class FakeAlertServer {
   /** Follow requests take effect, but the app gets no reply. */
   dropsFollowResponses = false;
   refusesSockets = false;
+  /** Reports are stored, but no socket hears of them, as when Redis is down. */
+  dropsEvents = false;
+  private readonly changeTimesMs = new Map<string, number>();
 
   constructor(private readonly server: FakeServer) {
     server.addRoute('PUT', FOLLOW_PATH, ({ pathParameters }) =>
@@ -102,6 +112,10 @@ export class FakeAlertServer {
   }
 
   private announce(beachId: string, followerMessage: ServerMessage | null) {
+    if (this.dropsEvents) {
+      return;
+    }
+    this.changeTimesMs.set(beachId, Date.now());
     for (const socket of this.openSockets) {
       if (followerMessage && socket.pushId && this.followedIds.has(beachId)) {
         socket.emit(followerMessage);
@@ -113,7 +127,12 @@ export class FakeAlertServer {
   }
 
   private acceptSocket(listeners: EventSocketListeners): FakeSocket {
-    const socket = new FakeSocket(listeners);
+    const socket = new FakeSocket(
+      listeners,
+      (beachId) =>
+        Date.now() - (this.changeTimesMs.get(beachId) ?? 0) <
+        CHANGE_RETENTION_MS,
+    );
     this.sockets.push(socket);
     if (this.refusesSockets) {
       socket.close();

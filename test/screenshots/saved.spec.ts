@@ -97,6 +97,37 @@ test('saved: star and bell', async ({ page, preview, saved }) => {
   await capture(preview, 'Alerts are on for closures', 'follow-toast');
 });
 
+test('saved: loading, then unreadable storage', async ({ page, preview }) => {
+  // The preview assigns `flagside` before it renders the app.
+  await page.addInitScript(`{
+    const keys = new Promise((_resolve, reject) => { window.rejectKeys = reject; });
+    let controls;
+    Object.defineProperty(window, 'flagside', {
+      get: () => controls,
+      set: (value) => {
+        controls = value;
+        controls.device.storage.getAllKeys = () => keys;
+      },
+    });
+  }`);
+  await preview.launch();
+  await preview.openTab('Saved');
+  await expect(page.getByLabel('Loading saved beaches')).toBeVisible();
+  await saveScreenshot(page, 'saved-loading');
+
+  await page.evaluate(`rejectKeys(new Error('The database is locked'))`);
+  await capture(preview, "Couldn't open your saved beaches", 'read-failure');
+});
+
+test('saved: follow refused', async ({ page, preview }) => {
+  await page.route('**/follows/*', (route) =>
+    route.fulfill({ status: 409, json: {} }),
+  );
+  await preview.openBeach('Bondi Beach');
+  await preview.getButton('Follow').click();
+  await capture(preview, "Couldn't turn on alerts", 'follow-refused');
+});
+
 test('saved: storage failure', async ({ page, preview }) => {
   await preview.openBeach('Bondi Beach');
   await page.evaluate(

@@ -21,6 +21,7 @@ import {
   renderApp,
   setTime,
 } from '../../../test/renderApp';
+import { FAILURE_RETRY_INTERVAL_MS } from '../../hooks/useFailureRetry';
 
 const EMPTY_TEXT = 'Tap the star on any beach to keep it here.';
 
@@ -72,6 +73,28 @@ test('a closure shows on the open screen', async () => {
   await applyServerChange(() => alertServer.publish(CLOSURE));
 
   expect(getRow()).toHaveTextContent(/Closed/);
+});
+
+test('a closure whose reload failed shows once the server recovers', async () => {
+  const { server, alertServer } = await launchAsFollower();
+  await openTab('Saved');
+  server.setMode('failing', /^\/beaches/);
+  await applyServerChange(() => alertServer.publish(CLOSURE));
+
+  server.setMode('ok');
+  await advanceTime(FAILURE_RETRY_INTERVAL_MS);
+
+  expect(listRowLabels()).toEqual([expect.stringMatching(/Closed/)]);
+});
+
+test('a launch with a cached list requests Nearby once', async () => {
+  const context = await launchAsFollower();
+  context.server.requests.length = 0;
+
+  await renderApp(context);
+  await advanceTime(1000);
+
+  expect(context.server.listRequestUrls(/nearby/)).toHaveLength(1);
 });
 
 test('undo restores a beach to its position, and follows it again', async () => {

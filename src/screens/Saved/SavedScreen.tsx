@@ -6,6 +6,7 @@ import { PullToRefresh } from '../../components/PullToRefresh';
 import { Screen, screenContentStyle } from '../../components/Screen';
 import { useAutoRefresh } from '../../hooks/useAutoRefresh';
 import { useBeachChanges } from '../../hooks/useBeachChanges';
+import { useFailureRetry } from '../../hooks/useFailureRetry';
 import { useStores } from '../../hooks/useStores';
 import type { SavedRow } from '../../stores/SavedStatusStore';
 import { RemovableRow } from './components/RemovableRow';
@@ -25,6 +26,7 @@ export const SavedScreen = observer(function SavedScreen() {
 
   useScrollToTop(listRef);
   useAutoRefresh(reload);
+  useFailureRetry(statuses.resource, reload);
   useBeachChanges(list.beachIds, reload);
 
   return (
