@@ -3,10 +3,11 @@ import random
 from datetime import timedelta
 
 import pytest
-from sqlalchemy import insert
+from sqlalchemy import delete, insert
 
 from flagside.beaches.models import Beach
 from flagside.patrols.models import PatrolSession
+from flagside.pins.schemas import BeachPins
 from tests.builders import NOW
 
 COUNTRY = {"south": -45, "west": 110, "north": -10, "east": 155}
@@ -15,6 +16,7 @@ COUNTRY = {"south": -45, "west": 110, "north": -10, "east": 155}
 async def get_pins(client, **bounds):
     response = await client.get("/beaches/in-bounds", params=COUNTRY | bounds)
     assert response.status_code == 200, response.text
+    BeachPins.model_validate_json(response.content)
     return response.json()
 
 
@@ -107,12 +109,12 @@ async def test_pin_has_the_status_inputs(rows, client):
             "patrolSessions": [
                 {
                     "provider": "paidLifeguards",
-                    "start": "2027-01-15T23:00:00Z",
-                    "end": "2027-01-16T07:00:00Z",
+                    "start": "2027-01-15T23:00:00+00:00",
+                    "end": "2027-01-16T07:00:00+00:00",
                 }
             ],
             "activeReports": [
-                {"type": "closure", "severity": "major", "expiresAt": "2027-01-16T00:00:00Z"}
+                {"type": "closure", "severity": "major", "expiresAt": "2027-01-16T00:00:00+00:00"}
             ],
         }
     ]
@@ -129,6 +131,22 @@ async def test_one_statement_returns_200_pins_and_the_total(rows, client, execut
 
 async def test_patrolled_beaches_are_selected_before_others(rows, client):
     await add_cluster(rows, 600)
+    patrolled_ids = await add_cluster(rows, 150, is_patrolled=True)
+
+    assert patrolled_ids <= await get_pin_ids(client)
+
+
+async def test_beaches_with_a_roster_are_selected_when_none_is_patrolled(rows, client):
+    await add_cluster(rows, 600)
+    rostered_ids = await add_cluster(rows, 150, is_patrolled=True)
+    await rows.execute(delete(PatrolSession))
+
+    assert rostered_ids <= await get_pin_ids(client)
+
+
+async def test_patrolled_beaches_are_selected_before_others_with_a_roster(rows, client):
+    await add_cluster(rows, 600, is_patrolled=True)
+    await rows.execute(delete(PatrolSession))
     patrolled_ids = await add_cluster(rows, 150, is_patrolled=True)
 
     assert patrolled_ids <= await get_pin_ids(client)

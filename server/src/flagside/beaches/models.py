@@ -28,11 +28,13 @@ class Beach(PositionMixin, Base):
             postgresql_where=text("roster_end_date IS NOT NULL"),
         ),
         # The included columns let the map choose its pins without reading the table.
+        Index("ix_beaches_lat_lng", "lat", "lng", postgresql_include=["id", "roster_end_date"]),
         Index(
-            "ix_beaches_lat_lng",
+            "ix_beaches_rostered_lat_lng",
             "lat",
             "lng",
-            postgresql_include=["id", "timezone", "roster_end_date"],
+            postgresql_include=["id"],
+            postgresql_where=text("roster_end_date IS NOT NULL"),
         ),
         build_gin_index("beaches", "search_name"),
         build_gin_index("beaches", "search_area"),

@@ -5,17 +5,22 @@ from datetime import datetime
 from enum import IntEnum
 from typing import Any
 
+from pydantic_core import to_json
 from sqlalchemy import (
     CTE,
     ColumnElement,
     Double,
+    Integer,
     Select,
-    Subquery,
     Text,
     and_,
+    any_,
     bindparam,
+    case,
     cast,
+    exists,
     func,
+    literal_column,
     or_,
     select,
     union_all,
@@ -23,13 +28,12 @@ from sqlalchemy import (
 from sqlalchemy.ext.asyncio import AsyncConnection
 
 from flagside.beaches.models import Beach
-from flagside.beaches.repository import IS_PATROLLED_TODAY
+from flagside.beaches.rating import get_hazard_label
 from flagside.hazards.expressions import IS_BEACH_REPORT, IS_CLOSURE, IS_REPORT_ACTIVE
 from flagside.hazards.models import HazardReport
 from flagside.patrols.expressions import IS_BEACH_SESSION, build_overlap_filter
 from flagside.patrols.models import PatrolSession
 from flagside.patrols.roster_coverage import ROSTER_END_DATE
-from flagside.pins.schemas import BeachPins
 from flagside.pins.viewport import FULL_CIRCLE_DEG, Viewport
 from flagside.sql import (
     NOW,
@@ -38,9 +42,11 @@ from flagside.sql import (
     build_json_array,
     build_json_object,
 )
+from flagside.timezones import build_timezones
 
-PIN_LIMIT = 200
+PIN_LIMIT = build_constant(200)
 PIN_SESSION_HOURS = 24
+PATROL_PRIORITY_HOURS = 12
 
 SOUTH, WEST, NORTH, EAST, CELL_SIZE_DEG = (
     bindparam(name, type_=Double[float]())
@@ -50,13 +56,24 @@ IS_IN_VIEW = and_(
     Beach.lat.between(SOUTH, NORTH),
     or_(Beach.lng.between(WEST, EAST), Beach.lng <= EAST - build_constant(FULL_CIRCLE_DEG)),
 )
+HAS_ROSTER = Beach.roster_end_date.is_not(None)
+ID_HASH = func.hashtext(Beach.id)
 
 
 class PinPriority(IntEnum):
     CLOSED = 0
     GRID_CELL = 1
     PATROLLED = 2
-    OTHER = 3
+    ROSTERED = 3
+    OTHER = 4
+
+
+def build_hazard_label() -> ColumnElement[Any]:
+    labels = {
+        build_constant(rating): literal_column(f"'{get_hazard_label(rating)}'", Text)
+        for rating in range(1, 11)
+    }
+    return case(labels, value=Beach.hazard_rating)
 
 
 def build_pin_json() -> ColumnElement[Any]:
@@ -83,6 +100,7 @@ def build_pin_json() -> ColumnElement[Any]:
         lng=Beach.lng,
         timezone=Beach.timezone,
         hazardRating=Beach.hazard_rating,
+        hazardLabel=build_hazard_label(),
         rosterEndDate=ROSTER_END_DATE,
         patrolSource=Beach.patrol_source,
         patrolSessions=sessions.correlate(Beach).scalar_subquery(),
@@ -101,7 +119,7 @@ def select_closed_beaches() -> Select[str, int]:
 def select_grid_cells() -> CTE:
     """Count the beaches in each occupied cell and pick one, with a roster if possible."""
     first_id = func.min(Beach.id.collate("C"))
-    first_rostered_id = first_id.filter(Beach.roster_end_date.is_not(None))
+    first_rostered_id = first_id.filter(HAS_ROSTER)
     return (
         select(
             func.coalesce(first_rostered_id, first_id).collate("default").label("id"),
@@ -113,54 +131,74 @@ def select_grid_cells() -> CTE:
     )
 
 
-def select_sample(priority: PinPriority, *filters: ColumnElement[bool]) -> Select[str, int]:
-    """Select up to `PIN_LIMIT` beaches in view, in a fixed order unrelated to position or name."""
+def select_shuffled(priority: PinPriority, *filters: ColumnElement[bool]) -> Select[str, int]:
+    """Select beaches in view, in a fixed order unrelated to position or name."""
     return (
         select(Beach.id, build_constant(priority).label("priority"))
         .where(IS_IN_VIEW, *filters)
-        .order_by(func.hashtext(Beach.id), Beach.id)
-        .limit(build_constant(PIN_LIMIT))
+        .order_by(ID_HASH, Beach.id)
     )
 
 
-def select_spread(cells: CTE) -> Subquery:
-    """Select the `PIN_LIMIT` ids of the lowest `PinPriority`."""
-    # Each group is sampled on its own: ranking every beach in a wide view takes twice as long.
-    patrolled = select_sample(PinPriority.PATROLLED, IS_PATROLLED_TODAY).cte("patrolled")
-    patrolled_count = select(func.count()).select_from(patrolled).scalar_subquery()
+def select_patrolled_beaches() -> Select[str, int]:
+    # OFFSET 0 keeps the sort before the session lookups, which then stop at the limit.
+    rostered = (
+        select_shuffled(PinPriority.PATROLLED, HAS_ROSTER)
+        .add_columns(ID_HASH.label("id_hash"))
+        .offset(build_constant(0))
+        .subquery()
+    )
+    has_session = exists().where(
+        PatrolSession.beach_id == rostered.c.id,
+        build_overlap_filter(NOW, NOW + build_hours_interval(PATROL_PRIORITY_HOURS)),
+    )
+    return (
+        select(rostered.c.id, rostered.c.priority)
+        .where(has_session)
+        .order_by(rostered.c.id_hash, rostered.c.id)
+        .limit(PIN_LIMIT)
+    )
+
+
+def select_spread(cells: CTE) -> Select[str]:
+    """Select the `PIN_LIMIT` ids of the lowest `PinPriority`, without ranking every beach."""
+    rostered = select_shuffled(PinPriority.ROSTERED, HAS_ROSTER).limit(PIN_LIMIT).cte("rostered")
+    rostered_count = select(func.count()).select_from(rostered).scalar_subquery()
     candidates = union_all(
         select_closed_beaches(),
         select(cells.c.id, build_constant(PinPriority.GRID_CELL)),
-        select(patrolled),
-        select_sample(PinPriority.OTHER, patrolled_count < build_constant(PIN_LIMIT)),
+        select_patrolled_beaches(),
+        select(rostered),
+        select_shuffled(PinPriority.OTHER, rostered_count < PIN_LIMIT).limit(PIN_LIMIT),
     ).subquery()
     return (
         select(candidates.c.id)
         .group_by(candidates.c.id)
         .order_by(func.min(candidates.c.priority), func.hashtext(candidates.c.id), candidates.c.id)
-        .limit(build_constant(PIN_LIMIT))
-        .subquery()
+        .limit(PIN_LIMIT)
     )
 
 
-def select_pins_document() -> Select[str]:
+def select_pins() -> Select[str, int, Any]:
+    """Select the pins as a JSON array, the number of beaches in view, and the pins' timezones."""
     cells = select_grid_cells()
-    spread = select_spread(cells)
-    # A subquery reads 200 rows by key, where the planner would hash every beach for a join.
-    pin = select(build_pin_json()).where(Beach.id == spread.c.id).correlate(spread)
-    pins = select(build_json_array(pin.scalar_subquery(), spread.c.id)).select_from(spread)
-    total_count = func.coalesce(func.sum(cells.c.beach_count), build_constant(0))
-    document = build_json_object(
-        beaches=pins.scalar_subquery(),
-        totalCount=select(total_count).scalar_subquery(),
-    )
-    return select(cast(document, Text))
+    total_count = select(func.coalesce(func.sum(cells.c.beach_count), build_constant(0)))
+    # An array reads 200 rows by key, where the planner could hash every beach for a join.
+    pin_ids = func.array(select_spread(cells).correlate(None).scalar_subquery())
+    return select(
+        cast(build_json_array(build_pin_json(), Beach.id), Text),
+        cast(total_count.scalar_subquery(), Integer),
+        func.array_agg(Beach.timezone.distinct()),
+    ).where(Beach.id == any_(pin_ids))
 
 
-PINS_STATEMENT = select_pins_document()
+PINS_STATEMENT = select_pins()
 
 
-async def list_pins(connection: AsyncConnection, viewport: Viewport, now: datetime) -> BeachPins:
+async def fetch_pins_json(connection: AsyncConnection, viewport: Viewport, now: datetime) -> str:
+    """Return a `BeachPins` as JSON. The pins skip Pydantic, which takes 2 ms for 200."""
     parameters = asdict(viewport) | {"cell_size_deg": viewport.cell_size_deg, "now": now}
     result = await connection.execute(PINS_STATEMENT, parameters)
-    return BeachPins.model_validate_json(result.scalar_one())
+    pins_json, total_count, timezone_names = result.one()
+    timezones_json = to_json(build_timezones(timezone_names or (), now), by_alias=True).decode()
+    return f'{{"beaches":{pins_json},"totalCount":{total_count},"timezones":{timezones_json}}}'

@@ -94,7 +94,14 @@ def create_beaches() -> None:
         "ix_beaches_lat_lng",
         "beaches",
         ["lat", "lng"],
-        postgresql_include=["id", "timezone", "roster_end_date"],
+        postgresql_include=["id", "roster_end_date"],
+    )
+    op.create_index(
+        "ix_beaches_rostered_lat_lng",
+        "beaches",
+        ["lat", "lng"],
+        postgresql_include=["id"],
+        postgresql_where=sa.text("roster_end_date IS NOT NULL"),
     )
     create_gin_index("beaches", "search_name")
     create_gin_index("beaches", "search_area")
