@@ -96,8 +96,10 @@ async def test_name_that_ends_in_a_state_is_found_in_another_state(rows, find_pl
     assert await find_place_ids("port victoria") == ["port-victoria"]
 
 
-@pytest.mark.parametrize("query", ["coogee perth", "coogee beach perth wa", "cogee perth"])
-async def test_place_after_the_name_excludes_distant_namesakes(rows, find_beach_ids, query):
+@pytest.mark.parametrize(
+    "query", ["coogee perth", "coogee beach perth wa", "cogee perth", "perth coogee beach"]
+)
+async def test_place_beside_the_name_excludes_distant_namesakes(rows, find_beach_ids, query):
     await rows.add_beach("beach-nsw", name="Coogee Beach", area="Coogee")
     await rows.add_beach("beach-wa", name="Coogee Beach", area="Coogee", **PERTH)
     await rows.add_place("perth", is_coastal=True, **PERTH | {"lat": -31.9})

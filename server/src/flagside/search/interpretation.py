@@ -52,7 +52,7 @@ def interpret_query(query: str) -> list[Interpretation]:
     interpretations = [
         *(Interpretation(name) for name in _list_spellings(words)),
         *(Interpretation(name, state) for name in _list_spellings(name_words)),
-        *_split_locality(normalise_words(name_words).split(), state),
+        *_split_locality(name_words, state),
     ]
     return list(dict.fromkeys(interpretations))
 
@@ -78,12 +78,18 @@ def _split_state(words: list[str]) -> tuple[list[str], str | None]:
 
 
 def _split_locality(words: list[str], state: str | None) -> list[Interpretation]:
-    """Read the last words as a nearby place, as in "coogee sydney"."""
-    first_index = max(1, len(words) - MAX_LOCALITY_WORD_COUNT)
-    return [
-        Interpretation(" ".join(words[:index]), state, " ".join(words[index:]))
-        for index in range(first_index, len(words))
+    """Read the last words as a nearby place, or the first if "beach" is last.
+
+    Examples: "coogee sydney" and "sydney coogee beach".
+    """
+    is_locality_first = words[-1] == "beach"
+    words = normalise_words(words).split()
+    counts = range(1, min(MAX_LOCALITY_WORD_COUNT + 1, len(words)))
+    splits = [
+        (words[count:], words[:count]) if is_locality_first else (words[:-count], words[-count:])
+        for count in counts
     ]
+    return [Interpretation(" ".join(name), state, " ".join(locality)) for name, locality in splits]
 
 
 def _list_spellings(words: list[str]) -> list[str]:
