@@ -12,7 +12,10 @@ import {
   CLUSTER_RADIUS,
 } from '../../../../src/native/map/overlayLayers';
 import { convertOverlayLayer, LABEL_FONT } from './convertOverlayLayer';
-import { smoothCoastline } from './smoothCoastline';
+import { smoothCoastline, smoothRing } from './smoothCoastline';
+import { SYDNEY_HARBOUR_SHORE } from './sydneyHarbour';
+
+const MOUTH_POINT_COUNT = 4;
 
 const EMPTY_SOURCE: GeoJSONSourceSpecification = {
   type: 'geojson',
@@ -27,6 +30,38 @@ const CLUSTERED_SOURCE: GeoJSONSourceSpecification = {
   clusterProperties: CLUSTER_PROPERTIES,
 };
 
+function buildHarbourSources(): Record<string, GeoJSONSourceSpecification> {
+  const ring = smoothRing([...SYDNEY_HARBOUR_SHORE, SYDNEY_HARBOUR_SHORE[0]!]);
+  // The ring's last points cross the mouth, which has no shore.
+  const shore = ring.slice(0, -MOUTH_POINT_COUNT);
+  return {
+    harbour: {
+      type: 'geojson',
+      data: { type: 'Polygon', coordinates: [ring] },
+    },
+    harbourShore: {
+      type: 'geojson',
+      data: { type: 'LineString', coordinates: shore },
+    },
+  };
+}
+
+function buildShoreLayer(
+  source: string,
+  colors: MapColors,
+): LayerSpecification {
+  return {
+    id: `${source}-line`,
+    type: 'line',
+    source,
+    layout: { 'line-join': 'round' },
+    paint: {
+      'line-color': colors.shoreline,
+      'line-width': ['interpolate', ['linear'], ['zoom'], 2, 0.7, 12, 2],
+    },
+  };
+}
+
 function buildBaseLayers(colors: MapColors): LayerSpecification[] {
   return [
     {
@@ -35,21 +70,19 @@ function buildBaseLayers(colors: MapColors): LayerSpecification[] {
       paint: { 'background-color': colors.water },
     },
     {
-      id: 'shoreline',
-      type: 'line',
-      source: 'land',
-      layout: { 'line-join': 'round' },
-      paint: {
-        'line-color': colors.shoreline,
-        'line-width': ['interpolate', ['linear'], ['zoom'], 2, 1.5, 12, 4],
-      },
-    },
-    {
       id: 'land',
       type: 'fill',
       source: 'land',
       paint: { 'fill-color': colors.land },
     },
+    buildShoreLayer('land', colors),
+    {
+      id: 'harbour',
+      type: 'fill',
+      source: 'harbour',
+      paint: { 'fill-color': colors.water },
+    },
+    buildShoreLayer('harbourShore', colors),
     {
       id: 'towns',
       type: 'symbol',
@@ -78,6 +111,7 @@ export function buildMapStyle(colors: MapColors): StyleSpecification {
     version: 8,
     sources: {
       land: { type: 'geojson', data: smoothCoastline(basemap.land) },
+      ...buildHarbourSources(),
       towns: { type: 'geojson', data: basemap.towns },
       user: EMPTY_SOURCE,
       pins: CLUSTERED_SOURCE,

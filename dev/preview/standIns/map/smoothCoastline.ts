@@ -23,6 +23,10 @@ function cutCorners(ring: Position[]): Position[] {
   return [...points, points[0]!];
 }
 
+export function smoothRing(ring: Position[]): Position[] {
+  return cutCorners(cutCorners(ring));
+}
+
 /** Rounds Australia's coast, which is jagged at the zoom of a single beach. */
 export function smoothCoastline(land: FeatureCollection): FeatureCollection {
   const features = land.features.map((feature) => {
@@ -31,7 +35,7 @@ export function smoothCoastline(land: FeatureCollection): FeatureCollection {
       return feature;
     }
     const coordinates = geometry.coordinates.map((rings) =>
-      rings.map(cutCorners).map(cutCorners),
+      rings.map(smoothRing),
     );
     return { ...feature, geometry: { ...geometry, coordinates } };
   });
