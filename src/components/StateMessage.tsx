@@ -1,14 +1,12 @@
 import type { JSX, PropsWithChildren } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { TimeOfDay } from '../domain/timeOfDay';
+import { useIsWindowShort } from '../hooks/useIsWindowShort';
 import { radius, spacing, useTheme } from '../theme';
 import { BeachScene } from './BeachScene/BeachScene';
 import type { IconName } from './Icon';
 import { IconDisc } from './IconDisc';
 import { Text } from './Text';
-
-/** Below this height, a large picture would push the buttons out of view. */
-const SHORT_WINDOW_HEIGHT = 700;
 
 interface Props extends PropsWithChildren {
   icon: IconName;
@@ -29,8 +27,7 @@ export function StateMessage({
   children,
 }: Props): JSX.Element {
   const { cardShadow } = useTheme();
-  const { height } = useWindowDimensions();
-  const isPictureSmall = isCompact || height < SHORT_WINDOW_HEIGHT;
+  const isPictureSmall = useIsWindowShort() || isCompact;
   const size = isPictureSmall ? 124 : 188;
 
   return (

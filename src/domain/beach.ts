@@ -30,11 +30,16 @@ export interface BeachSummary extends Pick<
   | 'hazardRating'
   | 'hazardLabel'
   | 'rosterEndDate'
+  | 'patrolSource'
   | 'zone'
 > {
   patrolSessions: SessionTimes[];
   nextPatrolSession?: SessionTimes | null;
   activeReports: ReportLevel[];
+}
+
+export function formatBeachCount(count: number): string {
+  return count === 1 ? '1 beach' : `${count} beaches`;
 }
 
 export function formatArea(

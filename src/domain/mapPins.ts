@@ -1,4 +1,4 @@
-import type { BeachSummary } from './beach';
+import { formatBeachCount, type BeachSummary } from './beach';
 import { getBeachStatus } from './beachStatus';
 import { isAlertRank } from './hazardReports';
 import type { PatrolKind } from './patrolStatus';
@@ -33,5 +33,5 @@ export function describePinCount(pinCount: number, totalCount: number): string {
   if (pinCount < totalCount) {
     return `Showing ${pinCount} of ${totalCount}`;
   }
-  return pinCount === 1 ? '1 beach' : `${pinCount} beaches`;
+  return formatBeachCount(pinCount);
 }

@@ -30,18 +30,22 @@ export class FuturePatrolStore {
     return addDays(this.firstDate, MAX_FUTURE_DAYS);
   }
 
-  /** Tomorrow until a date is chosen; today once the chosen date has passed. */
+  /** Today once the chosen date has passed. */
   get date(): LocalDate {
-    const date = this.chosenDate ?? addDays(this.firstDate, 1);
-    return date < this.firstDate ? this.firstDate : date;
+    const { chosenDate, firstDate } = this;
+    return chosenDate !== null && chosenDate > firstDate
+      ? chosenDate
+      : firstDate;
   }
 
   get filter(): FuturePatrol | null {
     return this.isOn ? { date: this.date, time: this.time } : null;
   }
 
+  /** The first use chooses tomorrow, so that midnight does not move the date. */
   setOn(isOn: boolean): void {
     this.isOn = isOn;
+    this.chosenDate ??= addDays(this.firstDate, 1);
   }
 
   setDate(date: LocalDate): void {

@@ -16,22 +16,23 @@ import { COUNTRY_CAMERA, MapCameraStore } from './MapCameraStore';
 import { Resource } from './Resource';
 
 const ZOOM_STEP = 1.5;
+/** A wider view around the user would crop the country's coasts. */
+const MIN_REGIONAL_ZOOM = 4;
 /** Spreads a cluster's pins a little further than the zoom that divides it. */
 const CLUSTER_ZOOM_MARGIN = 0.5;
 
 export class MapStore {
   readonly camera = new MapCameraStore();
-  /** The beach on the pin card. It stays when its pin leaves the view. */
-  selectedBeach: BeachSummary | null = null;
+  private lastSelectedBeach: BeachSummary | null = null;
   private readonly beachesInView: Resource<BeachPins>;
   private readonly selectedBeachLookup: Resource<ListBeachesByIdResponse>;
 
   constructor(private readonly core: CoreStores) {
     this.beachesInView = new Resource(core);
     this.selectedBeachLookup = new Resource(core);
-    makeAutoObservable<this, 'core'>(
+    makeAutoObservable<this, 'core' | 'lastSelectedBeach'>(
       this,
-      { core: false, selectedBeach: observableRef, pins: computedStruct },
+      { core: false, lastSelectedBeach: observableRef, pins: computedStruct },
       { autoBind: true },
     );
   }
@@ -60,6 +61,11 @@ export class MapStore {
         this.core.clock.attachZone(beach, data.timezones),
       ) ?? []
     );
+  }
+
+  /** The beach on the pin card. It stays out of view, but expires with the pins. */
+  get selectedBeach(): BeachSummary | null {
+    return this.beachesInView.data && this.lastSelectedBeach;
   }
 
   /** Measures from the user, or without a fix from the centre of the view. */
@@ -112,11 +118,11 @@ export class MapStore {
 
   selectBeach(beachId: string): void {
     this.camera.takeControl();
-    this.selectedBeach = this.findBeach(beachId) ?? this.selectedBeach;
+    this.lastSelectedBeach = this.findBeach(beachId) ?? this.selectedBeach;
   }
 
   clearSelection(): void {
-    this.selectedBeach = null;
+    this.lastSelectedBeach = null;
   }
 
   expandCluster(expansionCamera: MapCamera): void {
@@ -155,7 +161,7 @@ export class MapStore {
 
   /**
    * Most people are inland, so the opening view widens until it shows a beach.
-   * Overseas, it ends on the whole country.
+   * In the interior or overseas, it ends on the whole country.
    */
   private widenEmptyOpeningView(): void {
     const { camera } = this;
@@ -163,7 +169,7 @@ export class MapStore {
     if (hasBeach || camera.isUserControlled) {
       return;
     }
-    if (camera.current.zoom - ZOOM_STEP > COUNTRY_CAMERA.zoom) {
+    if (camera.current.zoom - ZOOM_STEP >= MIN_REGIONAL_ZOOM) {
       camera.zoomBy(-ZOOM_STEP);
     } else {
       camera.moveTo(COUNTRY_CAMERA);
@@ -193,6 +199,6 @@ export class MapStore {
   }
 
   private setSelectedBeach(beach: BeachSummary): void {
-    this.selectedBeach = beach;
+    this.lastSelectedBeach = beach;
   }
 }

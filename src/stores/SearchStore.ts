@@ -33,7 +33,7 @@ export interface SearchCriteria {
 export type SearchResponse = SearchResults | PlaceBeaches;
 
 export class SearchStore {
-  /** What was typed. The text box shows the name of `place` in its stead. */
+  /** What was typed. The text box shows the name of `place` instead. */
   text = '';
   place: ChosenPlace | null = null;
   readonly futurePatrol: FuturePatrolStore;

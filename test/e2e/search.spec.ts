@@ -1,5 +1,5 @@
 import { expect, test } from './support/preview';
-import { chooseFutureDate, searchFor } from './support/search';
+import { chooseFutureDate, KEYBOARD_HEIGHT, searchFor } from './support/search';
 
 test.beforeEach(async ({ preview }) => {
   await preview.launch();
@@ -38,4 +38,27 @@ test('every suggested region has beaches', async ({ preview }) => {
     ).toBeVisible();
     await preview.getButton('Back to search').click();
   }
+});
+
+test.describe('on a small phone', () => {
+  test.use({ viewport: { width: 320, height: 568 } });
+
+  test('a region from the end of the list opens at the top', async ({
+    preview,
+  }) => {
+    await preview.getButton(/^Beaches near Byron Bay/).click();
+
+    await expect(preview.getText('nearest first')).toBeInViewport();
+    await expect(preview.getButton('Back to search')).toBeInViewport();
+  });
+
+  test('the first result starts above the keyboard', async ({ preview }) => {
+    await searchFor(preview, 'lorne');
+
+    const result = await preview
+      .getButton(/^Beaches near Lorne/)
+      .first()
+      .boundingBox();
+    expect(result!.y + result!.height / 2).toBeLessThan(568 - KEYBOARD_HEIGHT);
+  });
 });

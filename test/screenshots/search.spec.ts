@@ -1,8 +1,10 @@
 import { expect, test } from '../e2e/support/preview';
 import { saveScreenshot } from '../e2e/support/saveScreenshot';
-import { chooseFutureDate, searchFor } from '../e2e/support/search';
-
-const KEYBOARD_HEIGHT = 260;
+import {
+  chooseFutureDate,
+  KEYBOARD_HEIGHT,
+  searchFor,
+} from '../e2e/support/search';
 
 test.beforeEach(async ({ preview }) => {
   await preview.launch();

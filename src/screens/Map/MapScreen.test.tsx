@@ -162,6 +162,14 @@ describe('the list', () => {
     expect(secondRow).toHaveTextContent(/Tamarama Beach/);
   });
 
+  test('names the source of its patrol times', async () => {
+    await renderMap();
+
+    await press('2 beaches. List');
+
+    expect(screen.getByText(/^Patrol times: Test data/)).toBeOnTheScreen();
+  });
+
   test('widens the view without a gesture', async () => {
     const manly = buildBeach({ id: 'manly', name: 'Manly Beach', lat: -33.8 });
     await renderMap(createMapContext([buildBeach(), manly]));

@@ -55,8 +55,11 @@ describe('the opening view', () => {
     expect(listPinIds()).toEqual(['bondi', 'tamarama']);
   });
 
-  test('ends on the whole country for a user overseas', async () => {
-    await renderMapWithLocation('granted', { lat: 51.5, lng: -0.12 });
+  test.each([
+    ['overseas', { lat: 51.5, lng: -0.12 }],
+    ['in the interior', { lat: -26, lng: 141 }],
+  ])('ends on the whole country for a user %s', async (_name, position) => {
+    await renderMapWithLocation('granted', position);
     await finishWidening();
 
     expect(getMapProps().targetCamera).toEqual(COUNTRY_CAMERA);

@@ -9,11 +9,14 @@ import {
   renderMap,
 } from '../../../test/mapScreen';
 import {
+  advanceTime,
   applyChange,
   openBeach,
   press,
   renderApp,
+  setTime,
 } from '../../../test/renderApp';
+import { FAILURE_RETRY_INTERVAL_MS } from '../../hooks/useFailureRetry';
 
 test.each(['failing', 'html', 'empty', 'truncated'] as const)(
   'a first load from a server in mode=%s can be retried',
@@ -29,6 +32,17 @@ test.each(['failing', 'html', 'empty', 'truncated'] as const)(
     expect(listPinIds()).toEqual(['bondi', 'tamarama']);
   },
 );
+
+test('a failed load is retried without a press', async () => {
+  const context = createMapContext();
+  context.server.setMode('failing', PINS_PATH);
+  await renderMap(context);
+  context.server.setMode('ok');
+
+  await advanceTime(FAILURE_RETRY_INTERVAL_MS);
+
+  expect(listPinIds()).toEqual(['bondi', 'tamarama']);
+});
 
 test('a failed reload keeps the pins and gives their age', async () => {
   const { server } = await renderMap();
@@ -71,6 +85,17 @@ test('offline, the last pins still open their cards and show their age', async (
 
   expect(screen.getByTestId('beach-row')).toHaveTextContent(/Bondi Beach/);
   expect(screen.getByText(/^Pins are from 10:00 am/)).toBeOnTheScreen();
+});
+
+test('offline, the pin card expires with the pins after 24 hours', async () => {
+  const { device } = await renderMap();
+  await applyChange(() => device.network.setConnected(false));
+  await press('Bondi Beach pin');
+
+  await setTime('2027-01-17T10:01:00+11:00');
+
+  expect(listPinIds()).toEqual([]);
+  expect(screen.queryByTestId('beach-row')).toBeNull();
 });
 
 test('reconnecting loads the view that was chosen offline', async () => {

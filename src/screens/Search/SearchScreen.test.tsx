@@ -8,6 +8,7 @@ import {
   press,
 } from '../../../test/renderApp';
 import { renderSearch, typeQuery } from '../../../test/searchActions';
+import { FAILURE_RETRY_INTERVAL_MS } from '../../hooks/useFailureRetry';
 
 test('acceptance check 3: one letter sends no request; two letters and a 300 ms pause show results', async () => {
   const { server } = await renderSearch();
@@ -113,6 +114,17 @@ test("a failed search does not show an earlier search's results", async () => {
 
   expect(screen.getByText("Couldn't load results")).toBeOnTheScreen();
   expect(screen.queryByTestId('beach-row')).toBeNull();
+});
+
+test('a failed search is retried without a press', async () => {
+  const { server } = await renderSearch();
+  server.setMode('failing', /search/);
+  await typeQuery('bondi');
+  server.setMode('ok');
+
+  await advanceTime(FAILURE_RETRY_INTERVAL_MS);
+
+  expect(screen.getByTestId('beach-row')).toHaveTextContent(/Bondi Beach/);
 });
 
 test('offline, the screen says so and lists the saved beaches', async () => {

@@ -1,22 +1,23 @@
 import { useScrollToTop } from '@react-navigation/native';
 import { observer } from 'mobx-react-lite';
-import { useCallback, useRef } from 'react';
+import { useCallback, useEffect, useRef } from 'react';
 import { FlatList, KeyboardAvoidingView, StyleSheet } from 'react-native';
 import { PullToRefresh } from '../../components/PullToRefresh';
 import { Screen, screenContentStyle } from '../../components/Screen';
 import type { ListedBeach } from '../../domain/beach';
+import { useAndroidBack } from '../../hooks/useAndroidBack';
 import { useAutoRefresh } from '../../hooks/useAutoRefresh';
 import { useBeachChanges } from '../../hooks/useBeachChanges';
+import { useFailureRetry } from '../../hooks/useFailureRetry';
 import { useStores } from '../../hooks/useStores';
 import { SearchEmptyState } from './components/SearchEmptyState';
 import { SearchFooter } from './components/SearchFooter';
 import { SearchHeader } from './components/SearchHeader';
 import { SearchResultRow } from './components/SearchResultRow';
-import { useBackFromPlace } from './useBackFromPlace';
 
 export const SearchScreen = observer(function SearchScreen() {
   const { search, core } = useStores();
-  const { criteria, response } = search;
+  const { criteria, response, place } = search;
   const listRef = useRef<FlatList<ListedBeach>>(null);
   const refresh = useCallback(() => search.load(criteria), [search, criteria]);
   const beaches = core.connectivity.isOffline ? [] : search.beaches;
@@ -27,7 +28,15 @@ export const SearchScreen = observer(function SearchScreen() {
     beaches.map((beach) => beach.id),
     refresh,
   );
-  useBackFromPlace();
+  useFailureRetry(search.resource, refresh);
+  useAndroidBack(
+    place !== null,
+    useCallback(() => search.choosePlace(null), [search]),
+  );
+  // A suggested region can be pressed far down the list.
+  useEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [place]);
 
   return (
     <Screen>

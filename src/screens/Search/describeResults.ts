@@ -1,13 +1,10 @@
+import { formatBeachCount } from '../../domain/beach';
 import {
   describeFuturePatrol,
   type FuturePatrol,
 } from '../../domain/futurePatrol';
 import { ROSTER_UNPUBLISHED_TEXT } from '../../domain/patrolLabels';
 import type { SearchResponse } from '../../stores/SearchStore';
-
-function formatBeachCount(count: number): string {
-  return count === 1 ? '1 beach' : `${count} beaches`;
-}
 
 export function describeResultCount(
   response: SearchResponse,
@@ -23,7 +20,7 @@ export function describeResultCount(
   return 'place' in response ? `${count}, nearest first` : count;
 }
 
-/** Counts the matches that were left out for want of a roster, not a patrol. */
+/** Describes the matches that were excluded because no roster covers the date. */
 export function describeUnpublishedRosters({
   unpublishedCount,
 }: SearchResponse): string | undefined {

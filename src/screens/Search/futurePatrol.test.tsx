@@ -134,3 +134,13 @@ test('a chosen date that has passed becomes today', async () => {
 
   expect(getLastSearchParameters(server).date).toBe('2027-01-17');
 });
+
+test('the default date stays the same after midnight', async () => {
+  const { server } = await renderSearch([BEACH], '2027-01-16T23:58:00+11:00');
+  await press('Future patrol', 'switch');
+  await setTime('2027-01-17T00:01:00+11:00');
+
+  await typeQuery('bondi');
+
+  expect(getLastSearchParameters(server).date).toBe('2027-01-17');
+});

@@ -14,7 +14,7 @@ export interface BeachMapProps {
   pins: readonly MapPin[];
   selectedPinId: string | null;
   userFix: LocationFix | null;
-  /** The height of what covers the map's foot. Attribution stays above it. */
+  /** The height of the map's bottom overlay. Attribution stays above it. */
   bottomInset: number;
   /** Called for every frame of a gesture or a move. */
   onCameraChange(camera: MapCamera, isGesture: boolean): void;

@@ -1,6 +1,8 @@
 import dayjs from 'dayjs';
 import type { Preview } from './preview';
 
+export const KEYBOARD_HEIGHT = 260;
+
 export async function searchFor(preview: Preview, text: string): Promise<void> {
   await preview.page.getByRole('textbox').fill(text);
 }

@@ -1,6 +1,7 @@
 import { observer } from 'mobx-react-lite';
 import type { JSX } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
+import { SourceLine } from '../../../components/SourceLine';
 import { TextLink } from '../../../components/TextLink';
 import type { BeachSummary } from '../../../domain/beach';
 import { describePinCount } from '../../../domain/mapPins';
@@ -58,6 +59,7 @@ export const BeachListPanel = observer(function BeachListPanel({
         renderItem={renderRow}
         contentContainerStyle={panelContentStyle}
         ListHeaderComponent={ListHeader}
+        ListFooterComponent={<SourceLine beaches={beaches} />}
       />
     </MapPanel>
   );

@@ -14,7 +14,7 @@ interface Props {
   onHeightChange(height: number): void;
 }
 
-/** The foot of the map holds one of a list, the pin card and the legend. */
+/** Shows the list, or else the pin card, or else the legend. */
 export const MapFooter = observer(function MapFooter({
   isListOpen,
   onCloseList,

@@ -14,7 +14,7 @@ function NoticeFrame({ children }: PropsWithChildren): JSX.Element {
   return <View style={[styles.noticeFrame, floatingStyle]}>{children}</View>;
 }
 
-/** The head of the map: how many beaches are in view, or why none is. */
+/** The top of the map: how many beaches are in view, or why none is. */
 export const MapStatus = observer(function MapStatus({
   onOpenList,
 }: {

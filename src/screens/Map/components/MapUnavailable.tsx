@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { observer } from 'mobx-react-lite';
-import { ScrollView, useWindowDimensions } from 'react-native';
+import { ScrollView } from 'react-native';
 import { Button } from '../../../components/Button';
 import { Notice } from '../../../components/Notice';
 import { SavedBeachList } from '../../../components/SavedBeachList';
@@ -9,12 +9,9 @@ import { ScreenTitle } from '../../../components/ScreenTitle';
 import { StateMessage } from '../../../components/StateMessage';
 import { useCore } from '../../../hooks/useStores';
 
-const SHORT_SCREEN_HEIGHT = 700;
-
 /** The tab in a build that has no Mapbox token. */
 export const MapUnavailable = observer(function MapUnavailable() {
   const navigation = useNavigation();
-  const { height } = useWindowDimensions();
   const { isOffline } = useCore().connectivity;
 
   return (
@@ -30,7 +27,6 @@ export const MapUnavailable = observer(function MapUnavailable() {
         <StateMessage
           icon="map-outline"
           timeOfDay="dawn"
-          isCompact={height < SHORT_SCREEN_HEIGHT}
           title="The map isn't available"
           text="This version of Flagside has no map. Every beach is still in Search and Nearby."
         >

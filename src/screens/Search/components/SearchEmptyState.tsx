@@ -9,7 +9,7 @@ import { useStores } from '../../../hooks/useStores';
 import { describeUnpublishedRosters } from '../describeResults';
 import { RegionSuggestions } from './RegionSuggestions';
 
-/** Whatever stands in for the beach rows. */
+/** What the list shows when it has no beach rows. */
 export const SearchEmptyState = observer(function SearchEmptyState({
   onRetry,
 }: {

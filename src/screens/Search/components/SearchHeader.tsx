@@ -2,6 +2,7 @@ import { observer } from 'mobx-react-lite';
 import { StyleSheet, View } from 'react-native';
 import { ScreenTitle } from '../../../components/ScreenTitle';
 import { StaleDataNotice } from '../../../components/StaleDataNotice';
+import { useIsWindowShort } from '../../../hooks/useIsWindowShort';
 import { useStores } from '../../../hooks/useStores';
 import { spacing } from '../../../theme';
 import { FuturePatrolCard } from './FuturePatrolCard';
@@ -17,10 +18,12 @@ export const SearchHeader = observer(function SearchHeader({
 }) {
   const { search, core } = useStores();
   const { response, criteria, resource } = search;
+  // On a small phone, the title would leave no result above the keyboard.
+  const isTitleHidden = useIsWindowShort() && criteria !== null;
 
   return (
     <View style={styles.header}>
-      <ScreenTitle title="Search" />
+      {!isTitleHidden && <ScreenTitle title="Search" />}
       <SearchField />
       <FuturePatrolCard />
       {response &&
