@@ -109,12 +109,12 @@ async def test_pin_has_the_status_inputs(rows, client):
             "patrolSessions": [
                 {
                     "provider": "paidLifeguards",
-                    "start": "2027-01-15T23:00:00+00:00",
-                    "end": "2027-01-16T07:00:00+00:00",
+                    "start": "2027-01-15T23:00:00Z",
+                    "end": "2027-01-16T07:00:00Z",
                 }
             ],
             "activeReports": [
-                {"type": "closure", "severity": "major", "expiresAt": "2027-01-16T00:00:00+00:00"}
+                {"type": "closure", "severity": "major", "expiresAt": "2027-01-16T00:00:00Z"}
             ],
         }
     ]

@@ -5,22 +5,18 @@ from datetime import datetime
 from enum import IntEnum
 from typing import Any
 
-from pydantic_core import to_json
 from sqlalchemy import (
     CTE,
     ColumnElement,
     Double,
-    Integer,
     Select,
     Text,
     and_,
     any_,
     bindparam,
-    case,
     cast,
     exists,
     func,
-    literal_column,
     or_,
     select,
     union_all,
@@ -28,12 +24,12 @@ from sqlalchemy import (
 from sqlalchemy.ext.asyncio import AsyncConnection
 
 from flagside.beaches.models import Beach
-from flagside.beaches.rating import get_hazard_label
 from flagside.hazards.expressions import IS_BEACH_REPORT, IS_CLOSURE, IS_REPORT_ACTIVE
 from flagside.hazards.models import HazardReport
 from flagside.patrols.expressions import IS_BEACH_SESSION, build_overlap_filter
 from flagside.patrols.models import PatrolSession
 from flagside.patrols.roster_coverage import ROSTER_END_DATE
+from flagside.pins.schemas import BeachPins
 from flagside.pins.viewport import FULL_CIRCLE_DEG, Viewport
 from flagside.sql import (
     NOW,
@@ -42,7 +38,6 @@ from flagside.sql import (
     build_json_array,
     build_json_object,
 )
-from flagside.timezones import build_timezones
 
 PIN_LIMIT = build_constant(200)
 PIN_SESSION_HOURS = 24
@@ -66,14 +61,6 @@ class PinPriority(IntEnum):
     PATROLLED = 2
     ROSTERED = 3
     OTHER = 4
-
-
-def build_hazard_label() -> ColumnElement[Any]:
-    labels = {
-        build_constant(rating): literal_column(f"'{get_hazard_label(rating)}'", Text)
-        for rating in range(1, 11)
-    }
-    return case(labels, value=Beach.hazard_rating)
 
 
 def build_pin_json() -> ColumnElement[Any]:
@@ -100,7 +87,6 @@ def build_pin_json() -> ColumnElement[Any]:
         lng=Beach.lng,
         timezone=Beach.timezone,
         hazardRating=Beach.hazard_rating,
-        hazardLabel=build_hazard_label(),
         rosterEndDate=ROSTER_END_DATE,
         patrolSource=Beach.patrol_source,
         patrolSessions=sessions.correlate(Beach).scalar_subquery(),
@@ -179,26 +165,22 @@ def select_spread(cells: CTE) -> Select[str]:
     )
 
 
-def select_pins() -> Select[str, int, Any]:
-    """Select the pins as a JSON array, the number of beaches in view, and the pins' timezones."""
+def select_pins_document() -> Select[str]:
     cells = select_grid_cells()
     total_count = select(func.coalesce(func.sum(cells.c.beach_count), build_constant(0)))
     # An array reads 200 rows by key, where the planner could hash every beach for a join.
     pin_ids = func.array(select_spread(cells).correlate(None).scalar_subquery())
-    return select(
-        cast(build_json_array(build_pin_json(), Beach.id), Text),
-        cast(total_count.scalar_subquery(), Integer),
-        func.array_agg(Beach.timezone.distinct()),
-    ).where(Beach.id == any_(pin_ids))
+    document = build_json_object(
+        beaches=build_json_array(build_pin_json(), Beach.id),
+        totalCount=total_count.scalar_subquery(),
+    )
+    return select(cast(document, Text)).where(Beach.id == any_(pin_ids))
 
 
-PINS_STATEMENT = select_pins()
+PINS_STATEMENT = select_pins_document()
 
 
-async def fetch_pins_json(connection: AsyncConnection, viewport: Viewport, now: datetime) -> str:
-    """Return a `BeachPins` as JSON. The pins skip Pydantic, which takes 2 ms for 200."""
+async def list_pins(connection: AsyncConnection, viewport: Viewport, now: datetime) -> BeachPins:
     parameters = asdict(viewport) | {"cell_size_deg": viewport.cell_size_deg, "now": now}
     result = await connection.execute(PINS_STATEMENT, parameters)
-    pins_json, total_count, timezone_names = result.one()
-    timezones_json = to_json(build_timezones(timezone_names or (), now), by_alias=True).decode()
-    return f'{{"beaches":{pins_json},"totalCount":{total_count},"timezones":{timezones_json}}}'
+    return BeachPins.model_validate_json(result.scalar_one())

@@ -1,6 +1,6 @@
 from typing import Annotated
 
-from fastapi import APIRouter, Response
+from fastapi import APIRouter
 from pydantic import Field
 
 from flagside.dependencies import CurrentTimeDep, DatabaseDep
@@ -9,6 +9,7 @@ from flagside.pins import repository
 from flagside.pins.schemas import BeachPins
 from flagside.pins.viewport import build_viewport
 from flagside.schemas import Latitude
+from flagside.timezones import build_timezones
 
 # A map that has been panned around the world reports longitudes beyond 180.
 UnwrappedLongitude = Annotated[float, Field(ge=-3600, le=3600, allow_inf_nan=False)]
@@ -16,7 +17,7 @@ UnwrappedLongitude = Annotated[float, Field(ge=-3600, le=3600, allow_inf_nan=Fal
 router = APIRouter(tags=["pins"])
 
 
-@router.get("/beaches/in-bounds", response_model=BeachPins)
+@router.get("/beaches/in-bounds")
 async def list_beach_pins(
     database: DatabaseDep,
     now: CurrentTimeDep,
@@ -24,7 +25,7 @@ async def list_beach_pins(
     west: UnwrappedLongitude,
     north: Latitude,
     east: UnwrappedLongitude,
-) -> Response:
+) -> BeachPins:
     """List up to 200 map pins, by id. For a view across 180°, `east` can be -170 or 190.
 
     Above 200 beaches, the pins are a stable set spread over the view, closed and patrolled first.
@@ -33,5 +34,6 @@ async def list_beach_pins(
         raise InvalidFieldError("south", f"south ({south}) must not exceed north ({north})")
     viewport = build_viewport(south, west, north, east)
     async with database.connect() as connection:
-        body = await repository.fetch_pins_json(connection, viewport, now)
-    return Response(body, media_type="application/json")
+        response = await repository.list_pins(connection, viewport, now)
+    response.timezones = build_timezones((pin.timezone for pin in response.beaches), now)
+    return response
