@@ -30,7 +30,8 @@ from flagside.publishing.router import router as publishing_router
 from flagside.search.router import router as search_router
 from flagside.settings import Settings
 
-GZIP_LEVEL = 4
+# The highest level of zlib's fast algorithm. Level 4 takes up to twice as long for a similar size.
+GZIP_LEVEL = 3
 ROUTERS = (
     pins_router,  # Before beaches_router, whose /beaches/{beachId} also matches /beaches/in-bounds.
     beaches_router,
