@@ -33,10 +33,8 @@ def build_current_id(beach_id: Expression) -> ColumnElement[str]:
     return func.coalesce(alias_target.scalar_subquery(), beach_id)
 
 
-def build_list_item_json(
-    session_filter: ColumnElement[bool] = IS_LISTED_SESSION, **extra_fields: Expression
-) -> ColumnElement[Any]:
-    """Project the enclosing statement's `Beach` row to a `BeachListItem`."""
+def build_summary_json(**extra_fields: Expression) -> ColumnElement[Any]:
+    """Project the enclosing statement's `Beach` row to a `BeachSummary`."""
     return build_json_object(
         id=Beach.id,
         name=Beach.name,
@@ -48,6 +46,15 @@ def build_list_item_json(
         hazardRating=Beach.hazard_rating,
         rosterEndDate=ROSTER_END_DATE,
         patrolSource=Beach.patrol_source,
+        **extra_fields,
+    )
+
+
+def build_list_item_json(
+    session_filter: ColumnElement[bool] = IS_LISTED_SESSION, **extra_fields: Expression
+) -> ColumnElement[Any]:
+    """Project the enclosing statement's `Beach` row to a `BeachListItem`."""
+    return build_summary_json(
         patrolSessions=build_sessions_json(session_filter),
         nextPatrolSession=NEXT_SESSION_JSON,
         activeReports=ACTIVE_REPORTS_JSON,

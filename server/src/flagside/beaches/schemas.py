@@ -9,7 +9,9 @@ from flagside.schemas import Schema
 from flagside.timezones import Timezones
 
 
-class BeachListItem(Schema):
+class BeachSummary(Schema):
+    """The fields that a list item and a map pin have in common."""
+
     id: str
     name: str
     area: str
@@ -20,16 +22,19 @@ class BeachListItem(Schema):
     hazard_rating: int | None = Field(ge=1, le=10)
     roster_end_date: date | None = Field(description="Patrol times after it are not published.")
     patrol_source: str | None
-    patrol_sessions: list[PatrolSession] = Field(
-        description="The sessions that have not ended and start within 48 hours."
-    )
-    next_patrol_session: PatrolSession | None = Field(description="The first to start after now.")
-    active_reports: list[HazardReport]
 
     @computed_field  # type: ignore[prop-decorator]
     @property
     def hazard_label(self) -> HazardLabel | None:
         return get_hazard_label(self.hazard_rating)
+
+
+class BeachListItem(BeachSummary):
+    patrol_sessions: list[PatrolSession] = Field(
+        description="The sessions that have not ended and start within 48 hours."
+    )
+    next_patrol_session: PatrolSession | None = Field(description="The first to start after now.")
+    active_reports: list[HazardReport]
 
 
 class BeachDetail(BeachListItem):

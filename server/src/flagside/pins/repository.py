@@ -23,12 +23,12 @@ from sqlalchemy import (
 )
 from sqlalchemy.ext.asyncio import AsyncConnection
 
+from flagside.beaches.expressions import build_summary_json
 from flagside.beaches.models import Beach
 from flagside.hazards.expressions import IS_BEACH_REPORT, IS_CLOSURE, IS_REPORT_ACTIVE
 from flagside.hazards.models import HazardReport
 from flagside.patrols.expressions import IS_BEACH_SESSION, build_overlap_filter
 from flagside.patrols.models import PatrolSession
-from flagside.patrols.roster_coverage import ROSTER_END_DATE
 from flagside.pins.schemas import BeachPins
 from flagside.pins.viewport import FULL_CIRCLE_DEG, Viewport
 from flagside.sql import (
@@ -78,17 +78,7 @@ def build_pin_json() -> ColumnElement[Any]:
     reports = select(
         build_json_array(report, HazardReport.reported_at.desc(), HazardReport.id)
     ).where(IS_BEACH_REPORT, IS_REPORT_ACTIVE)
-    return build_json_object(
-        id=Beach.id,
-        name=Beach.name,
-        area=Beach.area,
-        state=Beach.state,
-        lat=Beach.lat,
-        lng=Beach.lng,
-        timezone=Beach.timezone,
-        hazardRating=Beach.hazard_rating,
-        rosterEndDate=ROSTER_END_DATE,
-        patrolSource=Beach.patrol_source,
+    return build_summary_json(
         patrolSessions=sessions.correlate(Beach).scalar_subquery(),
         activeReports=reports.correlate(Beach).scalar_subquery(),
     )
