@@ -8,7 +8,7 @@ const DEV_PUBLISHER_KEY = 'flagside-dev-publisher-key-not-for-production';
 /** A closure that is never lifted ends by itself. */
 const CLOSURE_DURATION_MS = HOUR_MS;
 
-export const SAMPLE_CLOSURE_NOTE = 'Sample data: shark sighted near the flags.';
+const SAMPLE_CLOSURE_NOTE = 'Sample data: shark sighted near the flags.';
 
 function buildOptions(apiUrl: string) {
   const client = createClient({ baseUrl: apiUrl, auth: DEV_PUBLISHER_KEY });

@@ -4,7 +4,7 @@ import { createClient, type Client } from './generated/client';
 export const REQUEST_TIMEOUT_MS = 15_000;
 
 /** The options that every generated operation needs; spread them into it. */
-export interface RequestOptions {
+interface RequestOptions {
   client: Client;
   signal: AbortSignal;
   fetch: typeof fetch;

@@ -4,7 +4,7 @@ import { listBeachesById } from './generated';
 import { zBeachesById } from './generated/zod.gen';
 
 /** Half the server's limit, which keeps the URL within proxies' usual 8 kB. */
-export const BATCH_SIZE = 100;
+const BATCH_SIZE = 100;
 
 export const beachLookupSchema = zBeachesById.extend({
   /** The requested ids that the server does not know. */

@@ -22,7 +22,7 @@ export const MIN_ZOOM = 2;
 export const MAX_ZOOM = 17;
 
 /** The width of the world in points at zoom 0. */
-export const TILE_SIZE = 512;
+const TILE_SIZE = 512;
 
 const RADIANS_PER_DEGREE = Math.PI / 180;
 

@@ -7,7 +7,7 @@ import type { Unsubscribe } from '../services/Unsubscribe';
 import type { LifecycleStore } from './LifecycleStore';
 import { runWhile, startInterval } from './runWhile';
 
-export const TICK_INTERVAL_MS = 10 * SECOND_MS;
+const TICK_INTERVAL_MS = 10 * SECOND_MS;
 
 /** The one observable clock, which drives patrol badges and report expiry. */
 export class ClockStore {

@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 
-export const HEADING_FONT = 'Bitter-Bold';
+const HEADING_FONT = 'Bitter-Bold';
 
 export const typography = StyleSheet.create({
   display: { fontFamily: HEADING_FONT, fontSize: 30, lineHeight: 37 },

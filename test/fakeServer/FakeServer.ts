@@ -15,7 +15,7 @@ export type ServerMode =
   | 'unreachable'
   | 'frozen';
 
-export interface RouteRequest {
+interface RouteRequest {
   url: URL;
   /** The groups that the route's pattern captured. */
   pathParameters: string[];

@@ -9,7 +9,7 @@ import {
 export const CONDITIONS_PATH = /^\/beaches\/([^/]+)\/conditions$/;
 
 /** How the forecast provider behind the server behaves. */
-export type ProviderMode = 'ok' | 'slow' | 'failing' | 'empty';
+type ProviderMode = 'ok' | 'slow' | 'failing' | 'empty';
 
 const BLOCKS_BY_MODE: Record<ProviderMode, Partial<BeachConditions>> = {
   ok: {},

@@ -3,7 +3,7 @@ import { TIMEZONES } from '../builders';
 import { listBeachesAround, listServedBeaches } from './beachRoutes';
 import type { FakeServer } from './FakeServer';
 
-export const SYDNEY: Place = {
+const SYDNEY: Place = {
   id: 'sydney-nsw',
   name: 'Sydney',
   kind: 'city',

@@ -18,12 +18,8 @@ async def get_settings(request: HTTPConnection) -> Settings:
     return cast(Settings, request.app.state.settings)
 
 
-async def get_clock(request: HTTPConnection) -> Clock:
-    return cast(Clock, request.app.state.clock)
-
-
 async def get_current_time(request: HTTPConnection) -> datetime:
-    return (await get_clock(request)).now()
+    return cast(Clock, request.app.state.clock).now()
 
 
 async def get_database(request: HTTPConnection) -> Database:
@@ -31,6 +27,5 @@ async def get_database(request: HTTPConnection) -> Database:
 
 
 SettingsDep = Annotated[Settings, Depends(get_settings)]
-ClockDep = Annotated[Clock, Depends(get_clock)]
 CurrentTimeDep = Annotated[datetime, Depends(get_current_time)]
 DatabaseDep = Annotated[Database, Depends(get_database)]

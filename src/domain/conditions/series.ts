@@ -11,7 +11,7 @@ export interface Sample {
   value: number;
 }
 
-export function getHour({ time }: HourlyPoint): Interval {
+function getHour({ time }: HourlyPoint): Interval {
   const startMs = Date.parse(time);
   return { startMs, endMs: startMs + HOUR_MS };
 }

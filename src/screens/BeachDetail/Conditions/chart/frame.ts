@@ -10,7 +10,7 @@ const MIN_TICK_SPACING_EM = 3.5;
 const TICK_STEPS_HOURS = [3, 4];
 const MAX_TICK_STEP_HOURS = 6;
 
-export interface Tick {
+interface Tick {
   timeMs: number;
   label: string;
 }
