@@ -6,7 +6,7 @@ import {
   applyChange,
   createTestContext,
   openBeach,
-  press,
+  pressControl,
   renderApp,
   type TestContext,
 } from './renderApp';
@@ -33,18 +33,18 @@ export function createAlertContext(
 /** Stars the beach called `name` from a list, and returns to that list. */
 export async function saveBeach(name?: string): Promise<void> {
   await openBeach(name);
-  await press('Save');
-  await press('Back');
+  await pressControl('Save');
+  await pressControl('Back');
 }
 
 /** Follows the beach called `name` from a list, and returns to that list. */
 export async function followBeach(name?: string): Promise<void> {
   await openBeach(name);
-  await press('Follow');
+  await pressControl('Follow');
   if (screen.queryByRole('button', { name: 'Got it' })) {
-    await press('Got it');
+    await pressControl('Got it');
   }
-  await press('Back');
+  await pressControl('Back');
 }
 
 /** Launches the app and follows Bondi Beach. */

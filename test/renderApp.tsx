@@ -89,7 +89,7 @@ export async function renderApp(
 }
 
 /** Presses the control that a screen reader would call `name`. */
-export async function press(
+export async function pressControl(
   name: string | RegExp,
   role = 'button',
 ): Promise<void> {
@@ -98,7 +98,7 @@ export async function press(
 }
 
 export async function openTab(name: string): Promise<void> {
-  await press(name, 'tab');
+  await pressControl(name, 'tab');
 }
 
 /** Presses the row of the beach called `name`. */

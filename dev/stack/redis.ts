@@ -1,6 +1,6 @@
 import { createClient } from '@redis/client';
 
-function connect(redisUrl: URL) {
+function connectToRedis(redisUrl: URL) {
   return createClient({
     url: redisUrl.href,
     socket: { reconnectStrategy: false },
@@ -8,7 +8,7 @@ function connect(redisUrl: URL) {
 }
 
 export async function pingRedis(redisUrl: URL): Promise<void> {
-  const client = await connect(redisUrl);
+  const client = await connectToRedis(redisUrl);
   try {
     await client.ping();
   } finally {
@@ -17,7 +17,7 @@ export async function pingRedis(redisUrl: URL): Promise<void> {
 }
 
 export async function deleteKeys(redisUrl: URL, prefix: string): Promise<void> {
-  const client = await connect(redisUrl);
+  const client = await connectToRedis(redisUrl);
   try {
     for await (const keys of client.scanIterator({ MATCH: `${prefix}*` })) {
       await Promise.all(keys.map((key) => client.del(key)));

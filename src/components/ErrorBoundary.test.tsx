@@ -1,5 +1,9 @@
 import { screen } from '@testing-library/react-native';
-import { createTestContext, press, renderApp } from '../../test/renderApp';
+import {
+  createTestContext,
+  pressControl,
+  renderApp,
+} from '../../test/renderApp';
 
 test('a rendering error shows a message from which the app restarts', async () => {
   jest.spyOn(console, 'error').mockImplementation();
@@ -15,7 +19,7 @@ test('a rendering error shows a message from which the app restarts', async () =
   expect(screen.getByText('Something went wrong')).toBeOnTheScreen();
 
   isBroken = false;
-  await press('Restart Flagside');
+  await pressControl('Restart Flagside');
 
   expect(screen.getByTestId('beach-row')).toBeOnTheScreen();
 });

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { installAndroidBack } from '../../test/androidBack';
 import { getMapProps, renderMap } from '../../test/mapScreen';
-import { press } from '../../test/renderApp';
+import { pressControl } from '../../test/renderApp';
 import { renderSearch, typeQuery } from '../../test/searchActions';
 
 afterEach(() => jest.restoreAllMocks());
@@ -10,7 +10,7 @@ test('back leaves a chosen place and stays on Search', async () => {
   const pressBack = installAndroidBack();
   await renderSearch();
   await typeQuery('syd');
-  await press(/Beaches near Sydney/);
+  await pressControl(/Beaches near Sydney/);
 
   await pressBack();
 
@@ -20,7 +20,7 @@ test('back leaves a chosen place and stays on Search', async () => {
 test('back closes the pin card and stays on Map', async () => {
   const pressBack = installAndroidBack();
   await renderMap();
-  await press('Bondi Beach pin');
+  await pressControl('Bondi Beach pin');
 
   await pressBack();
 

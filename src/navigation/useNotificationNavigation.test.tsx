@@ -4,7 +4,12 @@ import {
   CLOSURE,
   launchAsFollower,
 } from '../../test/alertContext';
-import { applyChange, openBeach, press, renderApp } from '../../test/renderApp';
+import {
+  applyChange,
+  openBeach,
+  pressControl,
+  renderApp,
+} from '../../test/renderApp';
 
 const TAP = { beachId: 'bondi', reportId: CLOSURE.id };
 
@@ -14,7 +19,7 @@ function expectClosureOnHazardsTab() {
 }
 
 async function expectBackToReachNearby() {
-  await press('Back');
+  await pressControl('Back');
   expect(screen.getByRole('tab', { name: 'Nearby' })).toBeSelected();
 }
 
@@ -78,7 +83,7 @@ test('a tap for another beach opens it above the current one', async () => {
   await openBeach('Tamarama Beach');
 
   await applyChange(() => device.push.tapNotification(TAP));
-  await press('Back');
+  await pressControl('Back');
 
   expect(screen.getByRole('tab', { name: 'Overview' })).toBeSelected();
 });

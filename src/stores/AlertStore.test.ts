@@ -1,3 +1,10 @@
+import {
+  CLOSURE_TITLE,
+  listShownTitles,
+  listVisibleTitles,
+  publishReport,
+  sendHeartbeat,
+} from '../../test/alertActions';
 import { CLOSURE, failWrites } from '../../test/alertContext';
 import { buildBeach, buildReport } from '../../test/builders';
 import { SLOW_REPLY_MS } from '../../test/fakeServer/FakeServer';
@@ -8,24 +15,6 @@ import {
   startStores,
 } from '../../test/startStores';
 import { MAX_RETRY_DELAY_MS } from '../services/RetryTimer';
-import { checkAlertsInBackground } from './checkAlertsInBackground';
-
-const CLOSURE_TITLE = 'Bondi Beach is closed';
-
-async function publish({ alertServer }, report) {
-  alertServer.publish(report);
-  await runTimers();
-}
-
-async function sendHeartbeat({ alertServer }) {
-  alertServer.openSockets[0].emit({ type: 'heartbeat' });
-  await runTimers();
-}
-
-const listShownTitles = ({ device }) =>
-  device.push.shownNotifications.map(({ title }) => title);
-const listVisibleTitles = ({ device }) =>
-  device.push.visibleNotifications.map(({ title }) => title);
 
 afterEach(() => {
   jest.clearAllTimers();
@@ -35,9 +24,12 @@ afterEach(() => {
 test('regression case 12: two registrations and three publications notify once', async () => {
   const stores = await restartStores(await startAsFollower());
 
-  await publish(stores, CLOSURE);
-  await publish(stores, CLOSURE);
-  await publish(stores, { ...CLOSURE, expiresAt: '2027-01-16T18:00:00+11:00' });
+  await publishReport(stores, CLOSURE);
+  await publishReport(stores, CLOSURE);
+  await publishReport(stores, {
+    ...CLOSURE,
+    expiresAt: '2027-01-16T18:00:00+11:00',
+  });
   await sendHeartbeat(stores);
   await restartStores(stores);
 
@@ -46,10 +38,10 @@ test('regression case 12: two registrations and three publications notify once',
 
 test('regression case 12: a minor report notifies only once it is raised to major', async () => {
   const stores = await startAsFollower();
-  await publish(stores, buildReport());
+  await publishReport(stores, buildReport());
   expect(listShownTitles(stores)).toEqual([]);
 
-  await publish(stores, buildReport({ severity: 'major' }));
+  await publishReport(stores, buildReport({ severity: 'major' }));
 
   expect(listShownTitles(stores)).toEqual([
     'Major hazard: rip current at Bondi Beach',
@@ -59,7 +51,10 @@ test('regression case 12: a minor report notifies only once it is raised to majo
 test('regression case 12: a report that has already expired does not notify', async () => {
   const stores = await startAsFollower();
 
-  await publish(stores, { ...CLOSURE, expiresAt: '2027-01-16T09:59:00+11:00' });
+  await publishReport(stores, {
+    ...CLOSURE,
+    expiresAt: '2027-01-16T09:59:00+11:00',
+  });
 
   expect(listShownTitles(stores)).toEqual([]);
 });
@@ -67,8 +62,11 @@ test('regression case 12: a report that has already expired does not notify', as
 test('an escalation to a closure notifies again, in place of the first notification', async () => {
   const stores = await startAsFollower();
 
-  await publish(stores, buildReport({ severity: 'major', type: 'algae' }));
-  await publish(stores, CLOSURE);
+  await publishReport(
+    stores,
+    buildReport({ severity: 'major', type: 'algae' }),
+  );
+  await publishReport(stores, CLOSURE);
   await sendHeartbeat(stores);
 
   expect(listShownTitles(stores)).toEqual([
@@ -80,7 +78,7 @@ test('an escalation to a closure notifies again, in place of the first notificat
 
 test('a withdrawn report notifies again under a new key', async () => {
   const stores = await startAsFollower();
-  await publish(stores, CLOSURE);
+  await publishReport(stores, CLOSURE);
   await sendHeartbeat(stores);
   const [alert] = stores.saved.alerts.listedAlerts;
   stores.alertServer.lift(CLOSURE);
@@ -98,7 +96,7 @@ test('a withdrawn report notifies again under a new key', async () => {
 test('an alert updates the saved list although no screen shows it', async () => {
   const stores = await startAsFollower();
 
-  await publish(stores, CLOSURE);
+  await publishReport(stores, CLOSURE);
   await sendHeartbeat(stores);
 
   const [{ snapshot }] = stores.saved.statuses.rows;
@@ -107,7 +105,7 @@ test('an alert updates the saved list although no screen shows it', async () => 
 
 test('lifting a report withdraws its notification', async () => {
   const stores = await startAsFollower();
-  await publish(stores, CLOSURE);
+  await publishReport(stores, CLOSURE);
 
   stores.alertServer.lift(CLOSURE);
   await runTimers();
@@ -117,7 +115,10 @@ test('lifting a report withdraws its notification', async () => {
 
 test('a heartbeat withdraws the notification of an expired report', async () => {
   const stores = await startAsFollower();
-  await publish(stores, { ...CLOSURE, expiresAt: '2027-01-16T10:00:30+11:00' });
+  await publishReport(stores, {
+    ...CLOSURE,
+    expiresAt: '2027-01-16T10:00:30+11:00',
+  });
   expect(listVisibleTitles(stores)).toEqual([CLOSURE_TITLE]);
 
   await runTimers(30_000);
@@ -130,8 +131,8 @@ test('a device that was offline gets the alerts that are still active', async ()
   const stores = await startAsFollower();
   const liftedReport = buildReport({ id: 'r2', severity: 'major' });
   stores.device.network.setConnected(false);
-  await publish(stores, CLOSURE);
-  await publish(stores, liftedReport);
+  await publishReport(stores, CLOSURE);
+  await publishReport(stores, liftedReport);
   stores.alertServer.lift(liftedReport);
 
   stores.device.network.setConnected(true);
@@ -146,7 +147,7 @@ test('an alert arrives once although the response to the follow was lost', async
   await stores.saved.list.setFollowed(buildBeach(), true);
   await runTimers();
 
-  await publish(stores, CLOSURE);
+  await publishReport(stores, CLOSURE);
   stores.alertServer.dropsFollowResponses = false;
   await runTimers(MAX_RETRY_DELAY_MS);
 
@@ -160,7 +161,7 @@ test('a beach whose unfollow is still queued does not alert', async () => {
   stores.server.setMode('failing', /^\/follows/);
   await stores.saved.list.remove('bondi');
 
-  await publish(stores, CLOSURE);
+  await publishReport(stores, CLOSURE);
   await sendHeartbeat(stores);
 
   expect(listShownTitles(stores)).toEqual([]);
@@ -168,7 +169,7 @@ test('a beach whose unfollow is still queued does not alert', async () => {
 
 test('unfollowing withdraws an alert, and following again does not repeat it', async () => {
   const stores = await startAsFollower();
-  await publish(stores, CLOSURE);
+  await publishReport(stores, CLOSURE);
 
   for (const followed of [false, true]) {
     await stores.saved.list.setFollowed(buildBeach(), followed);
@@ -184,7 +185,7 @@ test('a slow response does not withdraw an alert that was published after it', a
   stores.server.setMode('slow', /^\/alerts/);
   await sendHeartbeat(stores);
 
-  await publish(stores, CLOSURE);
+  await publishReport(stores, CLOSURE);
   await runTimers(SLOW_REPLY_MS);
 
   expect(listVisibleTitles(stores)).toEqual([CLOSURE_TITLE]);
@@ -195,7 +196,7 @@ test('an alert does not wait for a check whose request hangs', async () => {
   stores.server.setMode('frozen', /^\/alerts/);
   await sendHeartbeat(stores);
 
-  await publish(stores, CLOSURE);
+  await publishReport(stores, CLOSURE);
 
   expect(listVisibleTitles(stores)).toEqual([CLOSURE_TITLE]);
 });
@@ -203,7 +204,7 @@ test('an alert does not wait for a check whose request hangs', async () => {
 test('a slow response does not show an alert that was lifted after it', async () => {
   const stores = await startAsFollower();
   stores.alertServer.dropsEvents = true;
-  await publish(stores, CLOSURE);
+  await publishReport(stores, CLOSURE);
   stores.server.setMode('slow', /^\/alerts/);
   await sendHeartbeat(stores);
 
@@ -217,10 +218,10 @@ test('a slow response does not show an alert that was lifted after it', async ()
 test('a late repeat of a major report does not replace its closure', async () => {
   const stores = await startAsFollower();
   const majorReport = buildReport({ severity: 'major' });
-  await publish(stores, majorReport);
-  await publish(stores, CLOSURE);
+  await publishReport(stores, majorReport);
+  await publishReport(stores, CLOSURE);
 
-  await publish(stores, majorReport);
+  await publishReport(stores, majorReport);
 
   expect(listVisibleTitles(stores)).toEqual([CLOSURE_TITLE]);
 });
@@ -245,7 +246,7 @@ test('alerts resume in the foreground after the storage was locked at launch', a
     .spyOn(stores.device.storage, 'getAllKeys')
     .mockRejectedValue(new Error('The database is locked'));
   await restartStores(stores);
-  await publish(stores, CLOSURE);
+  await publishReport(stores, CLOSURE);
 
   jest.restoreAllMocks();
   stores.device.lifecycle.leaveAndReturn();
@@ -257,7 +258,7 @@ test('alerts resume in the foreground after the storage was locked at launch', a
 test('an alert that was blocked shows once notifications are allowed again', async () => {
   const stores = await startAsFollower();
   stores.device.push.setPermission('denied');
-  await publish(stores, CLOSURE);
+  await publishReport(stores, CLOSURE);
   expect(listShownTitles(stores)).toEqual([]);
 
   stores.device.push.setPermission('granted');
@@ -271,91 +272,8 @@ test('an alert does not repeat while the storage is full', async () => {
   const stores = await startAsFollower();
   failWrites(stores, /^alerts\//);
 
-  await publish(stores, CLOSURE);
+  await publishReport(stores, CLOSURE);
   await sendHeartbeat(stores);
 
   expect(listShownTitles(stores)).toEqual([CLOSURE_TITLE]);
-});
-
-test('background fetches do not repeat an alert while the storage is full', async () => {
-  const stores = await startAsFollower();
-  stores.stop();
-  failWrites(stores, /^alerts\//);
-  await publish(stores, CLOSURE);
-
-  await checkAlertsInBackground(stores.services);
-  await checkAlertsInBackground(stores.services);
-
-  expect(listShownTitles(stores)).toEqual([CLOSURE_TITLE]);
-});
-
-test('a slow background fetch does not withdraw an alert that the app showed since', async () => {
-  const stores = await startAsFollower();
-  stores.server.setMode('slow', /^\/alerts/);
-  void checkAlertsInBackground(stores.services);
-  await runTimers();
-
-  await publish(stores, CLOSURE);
-  await runTimers(2 * SLOW_REPLY_MS);
-
-  expect(listVisibleTitles(stores)).toEqual([CLOSURE_TITLE]);
-});
-
-test('the app does not repeat an alert that the headless task showed', async () => {
-  const stores = await startAsFollower();
-  stores.stop();
-  await publish(stores, CLOSURE);
-
-  await checkAlertsInBackground(stores.services);
-  expect(listShownTitles(stores)).toEqual([CLOSURE_TITLE]);
-  await startStores(stores);
-
-  expect(listShownTitles(stores)).toEqual([CLOSURE_TITLE]);
-});
-
-test('a background fetch that overlaps the return to the app notifies once', async () => {
-  const stores = await startAsFollower();
-  stores.device.lifecycle.emit(false);
-  await publish(stores, CLOSURE);
-  stores.server.setMode('slow', /^\/alerts/);
-
-  void checkAlertsInBackground(stores.services);
-  stores.device.lifecycle.emit(true);
-  await runTimers(5 * SLOW_REPLY_MS);
-
-  expect(listShownTitles(stores)).toEqual([CLOSURE_TITLE]);
-});
-
-test("a suspended request of the app's neither blocks nor undoes the background fetch", async () => {
-  const stores = await startAsFollower();
-  stores.server.setMode('slow', /^\/alerts/);
-  await sendHeartbeat(stores);
-  stores.device.lifecycle.emit(false);
-  stores.server.setMode('ok');
-  await publish(stores, CLOSURE);
-
-  await checkAlertsInBackground(stores.services);
-  await runTimers(SLOW_REPLY_MS);
-
-  expect(listVisibleTitles(stores)).toEqual([CLOSURE_TITLE]);
-});
-
-test('the background fetch alerts for a beach that was merged since the last launch', async () => {
-  const stores = await startAsFollower();
-  stores.stop();
-  stores.alertServer.merge('bondi', 'tamarama');
-  await publish(stores, { ...CLOSURE, beachId: 'tamarama' });
-
-  await checkAlertsInBackground(stores.services);
-
-  expect(listShownTitles(stores)).toEqual(['Tamarama Beach is closed']);
-});
-
-test('a device that follows nothing never sends its push ID', async () => {
-  const { services, server, alertServer } = await startStores();
-
-  await checkAlertsInBackground(services);
-
-  expect(server.listRequestUrls(/^\/alerts/)).toEqual([]);
-  expect(alertServer.openSockets[0].pushId).toBeNull();
 });

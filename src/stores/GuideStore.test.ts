@@ -15,7 +15,7 @@ const BUNDLED = BUNDLED_ARTICLES.find(({ id }) => id === ID);
 function setUp(articles = [buildArticle()]) {
   const context = createTestContext();
   serveGuide(context.server, articles);
-  const launch = () => {
+  const launchStore = () => {
     const core = createCoreStores(context.services);
     core.lifecycle.start();
     core.connectivity.start();
@@ -23,7 +23,7 @@ function setUp(articles = [buildArticle()]) {
   };
   const relaunchOffline = async () => {
     context.device.network.setConnected(false);
-    const { guide } = launch();
+    const { guide } = launchStore();
     await guide.update();
     return guide;
   };
@@ -31,7 +31,13 @@ function setUp(articles = [buildArticle()]) {
     (await context.device.storage.getAllKeys()).filter((key) =>
       key.startsWith('file/'),
     );
-  return { ...context, ...launch(), launch, relaunchOffline, listFileKeys };
+  return {
+    ...context,
+    ...launchStore(),
+    launchStore,
+    relaunchOffline,
+    listFileKeys,
+  };
 }
 
 beforeEach(() => {
@@ -106,11 +112,11 @@ test.each([
 ])(
   'the previous download is kept when writing the %s fails',
   async (_name, spyOnWrite) => {
-    const { guide, device, server, launch, relaunchOffline } = setUp();
+    const { guide, device, server, launchStore, relaunchOffline } = setUp();
     await guide.update();
     serveGuide(server, [buildArticle({ version: 1001 })]);
     spyOnWrite(device).mockRejectedValue(new Error('ENOSPC'));
-    const relaunched = launch().guide;
+    const relaunched = launchStore().guide;
     await relaunched.update();
     expect(relaunched.getArticle(ID).version).toBe(1000);
     expect((await relaunchOffline()).getArticle(ID).version).toBe(1000);
@@ -148,10 +154,10 @@ test('a successful update is not repeated within the interval', async () => {
 });
 
 test('a later download removes the file of the earlier one', async () => {
-  const { guide, server, launch, listFileKeys } = setUp();
+  const { guide, server, launchStore, listFileKeys } = setUp();
   await guide.update();
   serveGuide(server, [buildArticle({ version: 1001 })]);
-  await launch().guide.update();
+  await launchStore().guide.update();
   expect(await listFileKeys()).toEqual(['file/guide/rip-currents.1001.json']);
 });
 
@@ -173,10 +179,10 @@ test('a corrupt file falls back to the bundled article', async () => {
 });
 
 test('a missing file is downloaded again', async () => {
-  const { guide, device, launch, relaunchOffline } = setUp();
+  const { guide, device, launchStore, relaunchOffline } = setUp();
   await guide.update();
   await device.files.remove('guide/rip-currents.1000.json');
-  await launch().guide.update();
+  await launchStore().guide.update();
   expect((await relaunchOffline()).getArticle(ID)).toEqual(buildArticle());
 });
 

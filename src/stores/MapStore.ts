@@ -160,7 +160,7 @@ export class MapStore {
   }
 
   /**
-   * Most people are inland, so the opening view widens until it shows a beach.
+   * Widens the opening view until it shows a beach, for a user who is inland.
    * In the interior or overseas, it ends on the whole country.
    */
   private widenEmptyOpeningView(): void {

@@ -21,7 +21,7 @@ async function startWithSavedBeaches(beachCount) {
   return stores;
 }
 
-async function reconnect({ device }) {
+async function reconnectNetwork({ device }) {
   device.network.setConnected(true);
   await runTimers();
 }
@@ -32,7 +32,7 @@ test('loads more saved beaches than one request takes', async () => {
   const stores = await startWithSavedBeaches(201);
   stores.server.setMode('failing', DETAIL_PATH);
 
-  await reconnect(stores);
+  await reconnectNetwork(stores);
 
   const { rows } = stores.saved.statuses;
   expect(rows.filter(({ snapshot }) => snapshot !== null)).toHaveLength(201);
@@ -89,7 +89,7 @@ test('a cached detail does not hide a closure after the clock has moved back', a
 test('caches the detail and conditions of every saved beach', async () => {
   const stores = await startWithSavedBeaches(3);
 
-  await reconnect(stores);
+  await reconnectNetwork(stores);
 
   expect(stores.server.listRequestUrls(DETAIL_PATH)).toHaveLength(3);
   expect(stores.server.listRequestUrls(/conditions$/)).toHaveLength(3);
@@ -101,7 +101,7 @@ test.each(['slow', 'failing'])(
     const stores = await startWithSavedBeaches(3);
     stores.server.setMode(mode, DETAIL_PATH);
 
-    await reconnect(stores);
+    await reconnectNetwork(stores);
 
     expect(stores.server.listRequestUrls(DETAIL_PATH)).toHaveLength(1);
   },
@@ -109,7 +109,7 @@ test.each(['slow', 'failing'])(
 
 test('caches a beach again only once its copy is six hours old', async () => {
   const stores = await startWithSavedBeaches(1);
-  await reconnect(stores);
+  await reconnectNetwork(stores);
   const restartedStores = await restartStores(stores);
   expect(stores.server.listRequestUrls(DETAIL_PATH)).toHaveLength(1);
 

@@ -15,7 +15,11 @@ async function openFullList(preview: Preview, saved: SavedDriver) {
   await expect(preview.getText('Patrolled now')).toBeVisible();
 }
 
-async function capture(preview: Preview, text: string | RegExp, name: string) {
+async function captureState(
+  preview: Preview,
+  text: string | RegExp,
+  name: string,
+) {
   await expect(preview.getText(text)).toBeVisible();
   await preview.page.waitForTimeout(TOAST_ANIMATION_MS);
   await saveScreenshot(preview.page, `saved-${name}`);
@@ -25,17 +29,17 @@ test.beforeEach(({ preview }) => preview.launch());
 
 test('saved: empty', async ({ preview }) => {
   await preview.openTab('Saved');
-  await capture(preview, 'No saved beaches yet', 'empty');
+  await captureState(preview, 'No saved beaches yet', 'empty');
 });
 
 test('saved: list, swipe and undo', async ({ page, preview, saved }) => {
   await openFullList(preview, saved);
-  await capture(preview, '3 beaches', 'list');
+  await captureState(preview, '3 beaches', 'list');
   await saved.dragRow('Tamarama Beach', 110);
-  await capture(preview, /^Remove$/, 'swipe');
+  await captureState(preview, /^Remove$/, 'swipe');
   await page.mouse.move(10, 300, { steps: 4 });
   await page.mouse.up();
-  await capture(preview, 'Tamarama Beach removed', 'undo');
+  await captureState(preview, 'Tamarama Beach removed', 'undo');
 });
 
 test('saved: notices', async ({ page, preview, saved }) => {
@@ -46,17 +50,21 @@ test('saved: notices', async ({ page, preview, saved }) => {
   await page.evaluate(
     `flagside.device.push.setPermission('denied'); flagside.device.lifecycle.leaveAndReturn()`,
   );
-  await capture(preview, "Couldn't refresh", 'failure-and-notifications-off');
+  await captureState(
+    preview,
+    "Couldn't refresh",
+    'failure-and-notifications-off',
+  );
 });
 
 test('saved: offline, then expired', async ({ page, preview, saved }) => {
   await openFullList(preview, saved);
   await preview.setOnline(false);
-  await capture(preview, "You're offline", 'offline');
+  await captureState(preview, "You're offline", 'offline');
   await page.evaluate(
     'flagside.device.clock.offsetMs += 25 * 3_600_000; flagside.device.lifecycle.leaveAndReturn()',
   );
-  await capture(preview, 'Status unknown', 'expired');
+  await captureState(preview, 'Status unknown', 'expired');
 });
 
 test('saved: no longer listed', async ({ page, preview, saved }) => {
@@ -65,36 +73,36 @@ test('saved: no longer listed', async ({ page, preview, saved }) => {
     route.fulfill({ json: { beaches: [], mergedIds: {}, timezones: {} } }),
   );
   await preview.openTab('Saved');
-  await capture(preview, 'No longer listed', 'unlisted');
+  await captureState(preview, 'No longer listed', 'unlisted');
 });
 
 test('saved: notification and large text', async ({ preview, saved }) => {
   await openFullList(preview, saved);
   await saved.closeBeach('bondi-beach');
   await expect(preview.getBeachRow('Bondi Beach')).toContainText('Closed');
-  await capture(preview, 'Bondi Beach is closed', 'notification');
+  await captureState(preview, 'Bondi Beach is closed', 'notification');
   await preview.getButton('Dismiss notification').click();
   await preview.doubleTextSize();
   await preview.scrollBy(2000);
-  await capture(preview, /^Alerts last checked/, 'large-text');
+  await captureState(preview, /^Alerts last checked/, 'large-text');
 });
 
 test('saved: star and bell', async ({ page, preview, saved }) => {
   await preview.openBeach('Bondi Beach');
   await page.evaluate(`flagside.device.push.setPermission('denied')`);
   await preview.getButton('Follow').click();
-  await capture(preview, 'Notifications are off', 'permission-toast');
+  await captureState(preview, 'Notifications are off', 'permission-toast');
 
   await page.evaluate(`flagside.device.push.setPermission('granted')`);
   const response = saved.waitForFollowResponse('PUT');
   await preview.getButton('Follow').click();
   await response;
-  await capture(preview, 'Alerts can be late', 'first-follow');
+  await captureState(preview, 'Alerts can be late', 'first-follow');
   await preview.getButton('Got it').click();
 
   await preview.getButton('Unfollow').click();
   await preview.getButton('Follow').click();
-  await capture(preview, 'Alerts are on for closures', 'follow-toast');
+  await captureState(preview, 'Alerts are on for closures', 'follow-toast');
 });
 
 test('saved: loading, then unreadable storage', async ({ page, preview }) => {
@@ -116,7 +124,11 @@ test('saved: loading, then unreadable storage', async ({ page, preview }) => {
   await saveScreenshot(page, 'saved-loading');
 
   await page.evaluate(`rejectKeys(new Error('The database is locked'))`);
-  await capture(preview, "Couldn't open your saved beaches", 'read-failure');
+  await captureState(
+    preview,
+    "Couldn't open your saved beaches",
+    'read-failure',
+  );
 });
 
 test('saved: follow refused', async ({ page, preview }) => {
@@ -125,7 +137,7 @@ test('saved: follow refused', async ({ page, preview }) => {
   );
   await preview.openBeach('Bondi Beach');
   await preview.getButton('Follow').click();
-  await capture(preview, "Couldn't turn on alerts", 'follow-refused');
+  await captureState(preview, "Couldn't turn on alerts", 'follow-refused');
 });
 
 test('saved: storage failure', async ({ page, preview }) => {
@@ -134,5 +146,5 @@ test('saved: storage failure', async ({ page, preview }) => {
     `void (flagside.device.storage.setItem = () => Promise.reject(new Error()))`,
   );
   await preview.getButton('Save').click();
-  await capture(preview, "Couldn't save that change", 'storage-failure');
+  await captureState(preview, "Couldn't save that change", 'storage-failure');
 });

@@ -52,20 +52,24 @@ class WeatherModel:
         # 1 in mid-January and -1 in mid-July.
         self._summer = math.cos(2 * math.pi * (self._time.timetuple().tm_yday - 20) / 365)
         # 0 in the far north, rising to 1 south of the tropic.
-        self._temperate = _clamp((-lat - 12) / 18)
+        self._temperate = _clamp_fraction((-lat - 12) / 18)
         self._pattern = self._interpolate_pattern()
 
     def compute_weather(self) -> dict[str, float]:
         pattern = self._pattern
         wind_ms, wind_from_deg = self._compute_wind()
         temperature_c = self._compute_temperature_c()
-        cloud_fraction = _clamp(pattern.cloud_fraction + 0.25 * self._sample_noise("cloud", 5))
-        rain_chance = _clamp(
-            pattern.rain_chance + 0.45 * pattern.instability * self._peak_at(16, 3)
+        cloud_fraction = _clamp_fraction(
+            pattern.cloud_fraction + 0.25 * self._sample_noise("cloud", 5)
+        )
+        rain_chance = _clamp_fraction(
+            pattern.rain_chance + 0.45 * pattern.instability * self._compute_peak_weight(16, 3)
         )
         rain_excess = rain_chance - 0.5 + 0.3 * self._sample_noise("rain", 3)
         rain_mm = max(0, rain_excess) * (2 + 8 * pattern.instability)
-        is_storm = pattern.instability * self._peak_at(16, 3) > THUNDERSTORM_MIN_INSTABILITY
+        is_storm = (
+            pattern.instability * self._compute_peak_weight(16, 3) > THUNDERSTORM_MIN_INSTABILITY
+        )
         sun_elevation_deg = elevation(Observer(self._lat, self._lng), self._time)
         # The provider's UV is the mean of the preceding hour.
         mean_elevation_deg = elevation(Observer(self._lat, self._lng - 7.5), self._time)
@@ -111,7 +115,7 @@ class WeatherModel:
             astuple(FRONT_CYCLE[int(day + step) % len(FRONT_CYCLE)]) for step in (0, 1)
         )
         return WeatherPattern(
-            *(_interpolate(a, b, fraction) for a, b in zip(before, after, strict=True))
+            *(_interpolate_linearly(a, b, fraction) for a, b in zip(before, after, strict=True))
         )
 
     def _compute_temperature_c(self) -> float:
@@ -132,7 +136,7 @@ class WeatherModel:
         frontal = complex(self._pattern.wind_north_ms, seaward_sign * self._pattern.wind_east_ms)
         trade = cmath.rect(4.5, math.radians(305))
         sea_breeze = cmath.rect(
-            self._pattern.sea_breeze_ms * self._peak_at(15, 4),
+            self._pattern.sea_breeze_ms * self._compute_peak_weight(15, 4),
             math.radians(40 if self._lng < WEST_COAST_LNG else 235),
         )
         turbulence = complex(self._sample_noise("north", 4), self._sample_noise("east", 4))
@@ -144,7 +148,7 @@ class WeatherModel:
         )
         return abs(velocity), math.degrees(cmath.phase(-velocity)) % 360
 
-    def _peak_at(self, solar_hour: float, width_hours: float) -> float:
+    def _compute_peak_weight(self, solar_hour: float, width_hours: float) -> float:
         return math.exp(-(((self._solar_hour - solar_hour) / width_hours) ** 2))
 
     def _sample_noise(self, channel: str, period_hours: float) -> float:
@@ -152,7 +156,7 @@ class WeatherModel:
         index, fraction = divmod(self._solar_days * 24 / period_hours, 1)
         seed = f"{channel} {self._lat // 1} {self._lng // 1}"
         before, after = (random.Random(f"{seed} {index + step}").uniform(-1, 1) for step in (0, 1))
-        return _interpolate(before, after, fraction)
+        return _interpolate_linearly(before, after, fraction)
 
 
 def _select_weather_code(cloud_fraction: float, rain_mm: float) -> int:
@@ -162,9 +166,9 @@ def _select_weather_code(cloud_fraction: float, rain_mm: float) -> int:
     return sum(cloud_fraction >= threshold for threshold in (0.15, 0.35, 0.75))
 
 
-def _interpolate(start: float, end: float, fraction: float) -> float:
+def _interpolate_linearly(start: float, end: float, fraction: float) -> float:
     return start + (end - start) * (1 - math.cos(math.pi * fraction)) / 2
 
 
-def _clamp(fraction: float) -> float:
+def _clamp_fraction(fraction: float) -> float:
     return min(1, max(0, fraction))

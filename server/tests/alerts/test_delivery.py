@@ -16,7 +16,7 @@ async def test_socket_alert_equals_the_listed_alert(publisher, follower, run_tas
     assert [(await follower.receive_type("alert"))["alert"]] == await follower.list_alerts()
 
 
-async def test_repeated_follows_imports_and_tasks_send_one_alert(
+async def test_regression_case_12_repeated_follows_imports_and_tasks_send_one_alert(
     publisher, follower, run_task, flush_events
 ):
     await follower.follow_beach()

@@ -79,7 +79,7 @@ async def distant_beaches(rows):
         ({"west": 0, "east": 10}, set()),
     ],
 )
-async def test_bounds_select_the_beaches_inside(client, bounds, expected):
+async def test_regression_case_13_bounds_select_the_beaches_inside(client, bounds, expected):
     assert await get_pin_ids(client, **bounds) == expected
 
 

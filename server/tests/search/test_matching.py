@@ -38,7 +38,7 @@ PERTH = {"state": "WA", "lat": -32.0, "lng": 115.75, "timezone": "Australia/Pert
         ("Bronte Beach", "bronet"),
     ],
 )
-async def test_query_finds_the_beach(rows, find_beach_ids, name, query):
+async def test_regression_case_14_query_finds_the_beach(rows, find_beach_ids, name, query):
     await rows.add_beach("expected", name=name)
     await rows.add_beach("other", name="Tamarama Beach")
 
@@ -56,7 +56,7 @@ async def test_beach_stays_in_the_results_while_its_name_is_typed(rows, find_bea
 @pytest.mark.parametrize(
     "query", ["%%", "__", "\\\\", "':* | !", "\x00\x00", "🏖️🏖️", "ﷺ" * 100, "qwerty bay", "bondage"]
 )
-async def test_query_matches_nothing(rows, search, query):
+async def test_regression_case_14_query_matches_nothing(rows, search, query):
     await rows.add_beach("bondi-beach")
     await rows.add_beach("rose-bay")
     await rows.add_place("bondi")

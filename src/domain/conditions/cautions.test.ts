@@ -12,7 +12,7 @@ import { getDay } from './day';
 const records = new ConditionsRecords();
 
 /** The beach faces east, so a wind from 270° is directly offshore. */
-function check({
+function buildCautionReport({
   forecast = undefined,
   swell = undefined,
   blocks = {},
@@ -51,8 +51,12 @@ test.each([
     { windSpeedMs: 8, windFromDeg: 315 },
   ],
 ])('%s does not apply at %j and applies at %j', (kind, below, atThreshold) => {
-  expect(check({ forecast: () => below }).labels).not.toHaveProperty(kind);
-  expect(check({ forecast: () => atThreshold }).labels).toHaveProperty(kind);
+  expect(
+    buildCautionReport({ forecast: () => below }).labels,
+  ).not.toHaveProperty(kind);
+  expect(
+    buildCautionReport({ forecast: () => atThreshold }).labels,
+  ).toHaveProperty(kind);
 });
 
 test.each([
@@ -61,7 +65,8 @@ test.each([
 ])(
   '%s does not apply in a sea of %d m and applies at %d m',
   (kind, belowM, thresholdM) => {
-    const checkSea = (waveHeightM) => check({ swell: () => ({ waveHeightM }) });
+    const checkSea = (waveHeightM) =>
+      buildCautionReport({ swell: () => ({ waveHeightM }) });
 
     expect(checkSea(belowM).labels).not.toHaveProperty(kind);
     expect(checkSea(thresholdM).labels).toHaveProperty(kind);
@@ -69,7 +74,7 @@ test.each([
 );
 
 test('a sheltered beach has no wave or tide cautions', () => {
-  const { labels } = check({
+  const { labels } = buildCautionReport({
     swell: () => ({ waveHeightM: 3 }),
     exposure: { isSheltered: true },
   });
@@ -78,7 +83,7 @@ test('a sheltered beach has no wave or tide cautions', () => {
 });
 
 test('a beach of unknown shelter counts as exposed', () => {
-  const { labels } = check({
+  const { labels } = buildCautionReport({
     swell: () => ({ waveHeightM: 3 }),
     exposure: { isSheltered: null },
   });
@@ -87,7 +92,7 @@ test('a beach of unknown shelter counts as exposed', () => {
 });
 
 test('a large swell raises the caution when the total sea is missing', () => {
-  const { labels } = check({
+  const { labels } = buildCautionReport({
     swell: () => ({ heightM: 2.4, waveHeightM: null }),
   });
 
@@ -95,7 +100,9 @@ test('a large swell raises the caution when the total sea is missing', () => {
 });
 
 test('only a daytime low counts, for an hour on each side', () => {
-  const { labels } = check({ nowMs: Date.parse('2027-01-16T01:00:00+11:00') });
+  const { labels } = buildCautionReport({
+    nowMs: Date.parse('2027-01-16T01:00:00+11:00'),
+  });
 
   expect(labels.lowTide.hours).toBe('4:50 pm – 6:50 pm');
 });
@@ -107,7 +114,7 @@ test.each([
   [[...Array(12).keys()], 'Until 12 pm'],
   [[...Array(24).keys()], 'All day'],
 ])('at 10 am, thunderstorms in hours %j read "%s"', (hours, expectedText) => {
-  const { labels } = check({
+  const { labels } = buildCautionReport({
     forecast: (hour) =>
       hours.includes(hour) ? { symbol: 'thunderstorm' } : {},
   });
@@ -117,14 +124,14 @@ test.each([
 
 test('a caution leaves the list when its last hour ends', () => {
   const checkAt = (time) =>
-    check({ nowMs: Date.parse(`2027-01-16T${time}+11:00`) });
+    buildCautionReport({ nowMs: Date.parse(`2027-01-16T${time}+11:00`) });
 
   expect(checkAt('16:59').labels).toHaveProperty('sun');
   expect(checkAt('17:00').labels).not.toHaveProperty('sun');
 });
 
 test('the peak leaves out hours that have passed', () => {
-  const { labels } = check({
+  const { labels } = buildCautionReport({
     forecast: (hour) => (hour === 9 ? { uvIndex: 12 } : {}),
   });
 
@@ -163,7 +170,7 @@ test.each([
   ],
   ['a light wind and an unknown facing', { exposure: { facingDeg: null } }, []],
 ])('uncheckedKinds with %s', (_name, options, expectedKinds) => {
-  expect(check(options).uncheckedKinds).toEqual(expectedKinds);
+  expect(buildCautionReport(options).uncheckedKinds).toEqual(expectedKinds);
 });
 
 test('the summary of no cautions tells missing data from complete data', () => {
@@ -186,7 +193,7 @@ test.each([
 });
 
 test('a count of cautions is a minimum when data is missing', () => {
-  const report = check({ blocks: { swell: { status: 'error' } } });
+  const report = buildCautionReport({ blocks: { swell: { status: 'error' } } });
 
   expect(summarizeCautions(report)).toBe(
     'At least 1 thing to take care with today',

@@ -1,6 +1,6 @@
 import { scheduleBackgroundFetch } from './scheduleBackgroundFetch';
 
-function schedule(task) {
+function scheduleTask(task) {
   const backgroundFetch = {
     configure: jest.fn().mockResolvedValue(2),
     registerHeadlessTask: jest.fn(),
@@ -21,7 +21,7 @@ function schedule(task) {
 afterEach(() => jest.restoreAllMocks());
 
 test('asks Android to continue after termination and a reboot', () => {
-  expect(schedule(jest.fn()).config).toMatchObject({
+  expect(scheduleTask(jest.fn()).config).toMatchObject({
     enableHeadless: true,
     stopOnTerminate: false,
     startOnBoot: true,
@@ -29,7 +29,7 @@ test('asks Android to continue after termination and a reboot', () => {
 });
 
 test('a headless event finishes only after its task', async () => {
-  const { runHeadless, finish } = schedule(
+  const { runHeadless, finish } = scheduleTask(
     () => new Promise((resolve) => setTimeout(resolve, 1000)),
   );
 
@@ -43,7 +43,7 @@ test('a headless event finishes only after its task', async () => {
 
 test('an event finishes although its task fails', async () => {
   jest.spyOn(console, 'warn').mockImplementation(() => {});
-  const { onEvent, finish } = schedule(() => Promise.reject(new Error()));
+  const { onEvent, finish } = scheduleTask(() => Promise.reject(new Error()));
 
   await onEvent('fetch');
 
@@ -52,7 +52,7 @@ test('an event finishes although its task fails', async () => {
 
 test('a timeout finishes without running the task', async () => {
   const task = jest.fn();
-  const { onTimeout, runHeadless, finish } = schedule(task);
+  const { onTimeout, runHeadless, finish } = scheduleTask(task);
 
   onTimeout('first');
   await runHeadless({ taskId: 'second', timeout: true });

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import {
   createTestContext,
   openTab,
-  press,
+  pressControl,
   renderApp,
 } from '../../../test/renderApp';
 
@@ -10,7 +10,7 @@ async function openAbout() {
   const context = createTestContext();
   await renderApp(context);
   await openTab('Safety');
-  await press(/^About Flagside/);
+  await pressControl(/^About Flagside/);
   return context;
 }
 
@@ -24,6 +24,6 @@ test('About shows the version, limits, privacy and credits', async () => {
 
 test('a credit opens its source', async () => {
   const { device } = await openAbout();
-  await press('GeoNames');
+  await pressControl('GeoNames');
   expect(device.externalApps.openedUrls).toEqual(['https://www.geonames.org/']);
 });

@@ -6,7 +6,7 @@ import {
   applyChange,
   createTestContext,
   openTab,
-  press,
+  pressControl,
   renderApp,
   renderBeachDetail,
 } from '../../../test/renderApp';
@@ -19,13 +19,13 @@ async function openArticle(overrides) {
   await new ArticleStorage(storage, files).saveArticle(buildArticle(overrides));
   await renderApp(context);
   await openTab('Safety');
-  await press('Rip currents');
+  await pressControl('Rip currents');
   return context;
 }
 
 async function openSharkAdvice() {
   await renderBeachDetail([buildBeach({ standingHazards: ['sharks'] })]);
-  await press('Sharks: read the safety advice');
+  await pressControl('Sharks: read the safety advice');
   return jest.spyOn(ScrollView.prototype, 'scrollTo').mockClear();
 }
 
@@ -58,7 +58,7 @@ test('an unknown article id offers the list of topics', async () => {
     props.navigation.navigate('Article', { articleId: 'unknown' }),
   );
   expect(screen.getByText("This article isn't on your phone")).toBeVisible();
-  await press('See all topics');
+  await pressControl('See all topics');
   expect(screen.getByRole('button', { name: 'Rip currents' })).toBeVisible();
 });
 
@@ -73,8 +73,8 @@ test('https and tel links open', async () => {
   const { device } = await openArticle({
     body: '[Call](tel:000) or [read](https://flagside.example/rips)',
   });
-  await press('Call', 'link');
-  await press('read', 'link');
+  await pressControl('Call', 'link');
+  await pressControl('read', 'link');
   expect(device.externalApps.openedUrls).toEqual([
     'tel:000',
     'https://flagside.example/rips',
@@ -100,7 +100,7 @@ test('a link around an image opens nothing', async () => {
 test('a failed call says which number to dial', async () => {
   const { device } = await openArticle({ body: '[Call](tel:000)' });
   jest.spyOn(device.externalApps, 'openUrl').mockRejectedValue(new Error());
-  await press('Call', 'link');
+  await pressControl('Call', 'link');
   expect(screen.getByText(/Dial 000 on a phone/)).toBeOnTheScreen();
 });
 
@@ -134,8 +134,8 @@ test('an image takes its aspect ratio from its viewBox', async () => {
 
 test('Back returns from a mentioned article to the one that mentions it', async () => {
   await openArticle({ body: 'See **CPR**.' });
-  await press('CPR');
+  await pressControl('CPR');
   expect(screen.getByText('Check for danger')).toBeVisible();
-  await press('Back');
+  await pressControl('Back');
   expect(screen.getByText('See CPR.')).toBeVisible();
 });

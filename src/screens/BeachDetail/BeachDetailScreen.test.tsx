@@ -10,7 +10,7 @@ import {
   createTestContext,
   openBeach,
   openTab,
-  press,
+  pressControl,
   renderApp,
   renderBeachDetail,
 } from '../../../test/renderApp';
@@ -72,7 +72,7 @@ test.each(['Overview', 'Conditions', 'Hazards'])(
 test('a closure in the tapped row shows even if the cached detail predates it', async () => {
   const { server, device } = await renderBeachDetail();
   server.beaches = [buildBeach({ activeReports: [CLOSURE] })];
-  await press('Back');
+  await pressControl('Back');
   await applyChange(() => device.network.setConnected(false));
 
   await openBeach();
@@ -106,7 +106,7 @@ test.each([
   async ({ overrides }) => {
     await renderBeachDetail([buildUnpatrolledBeach(overrides), buildBeach()]);
 
-    await press(/Nearest open, patrolled beach: Bondi Beach · 1.2 km/);
+    await pressControl(/Nearest open, patrolled beach: Bondi Beach · 1.2 km/);
 
     expect(
       screen.getByRole('heading', { name: 'Bondi Beach' }),
@@ -125,7 +125,7 @@ test("an unpatrolled beach's own status comes before the offer of another", asyn
 test('Directions hands the coordinates to the maps app', async () => {
   const { device } = await renderBeachDetail();
 
-  await press('Directions');
+  await pressControl('Directions');
 
   expect(device.externalApps.openedUrls).toEqual([
     expect.stringContaining('-33.8915,151.2767'),
@@ -135,7 +135,7 @@ test('Directions hands the coordinates to the maps app', async () => {
 test('Share hands text about the beach to the share sheet', async () => {
   const { device } = await renderBeachDetail();
 
-  await press('Share');
+  await pressControl('Share');
 
   expect(device.externalApps.sharedTexts).toEqual([
     expect.stringContaining('Bondi Beach, Bondi, NSW'),
@@ -150,7 +150,7 @@ test('a failed detail keeps the patrol status and offers Retry', async () => {
   expect(screen.getByText('Lifeguards until 5:00 pm')).toBeOnTheScreen();
 
   context.server.setMode('ok');
-  await press('Retry');
+  await pressControl('Retry');
 
   expect(screen.getByText('Hazard rating')).toBeOnTheScreen();
 });

@@ -9,7 +9,7 @@ import {
   applyChange,
   createTestContext,
   openBeach,
-  press,
+  pressControl,
   renderApp,
   renderBeachDetail,
   setTime,
@@ -30,7 +30,7 @@ async function openUncachedBeach(mode, pattern = DETAIL_PATH) {
 test('a patrol that the tapped row has dropped does not return from the cached detail', async () => {
   const { server } = await renderBeachDetail();
   server.beaches = [buildBeach({ patrolSessions: [] })];
-  await press('Back');
+  await pressControl('Back');
   server.setMode('unreachable');
 
   await openBeach();
@@ -42,7 +42,7 @@ test('a patrol that the tapped row has dropped does not return from the cached d
 
 test('an old detail shows its age while the reply is slow', async () => {
   const { server } = await renderBeachDetail();
-  await press('Back');
+  await pressControl('Back');
   await setTime('2027-01-16T13:00:00+11:00');
   server.setMode('slow');
 
@@ -80,10 +80,10 @@ test.each([{ type: 'closure' }, { type: 'shark', severity: 'major' }])(
       tamarama,
       buildBeach({ activeReports: [buildReport(report)] }),
     ];
-    await press(/^Nearest open, patrolled beach/);
+    await pressControl(/^Nearest open, patrolled beach/);
     await applyChange(() => device.network.setConnected(false));
 
-    await press('Back');
+    await pressControl('Back');
 
     expect(screen.queryByText('Nearest open, patrolled beach')).toBeNull();
   },

@@ -6,7 +6,7 @@ import {
   createTestContext,
   openBeach,
   openTab,
-  press,
+  pressControl,
   renderApp,
 } from '../../../test/renderApp';
 import { LOCATION_TIMEOUT_MS } from '../../stores/LocationStore';
@@ -14,10 +14,10 @@ import { FIX_INTERVAL_MS } from './useFreshFix';
 
 async function openEmergency() {
   await openTab('Safety');
-  await press(/^Emergency\? Call 000/);
+  await pressControl(/^Emergency\? Call 000/);
 }
 
-async function launch(configureDevice = () => {}) {
+async function launchApp(configureDevice = () => {}) {
   const context = createTestContext();
   configureDevice(context.device);
   await renderApp(context);
@@ -25,21 +25,21 @@ async function launch(configureDevice = () => {}) {
 }
 
 test('Call 000 dials', async () => {
-  const { device } = await launch();
+  const { device } = await launchApp();
   await openEmergency();
-  await press('Call 000');
+  await pressControl('Call 000');
   expect(device.externalApps.openedUrls).toEqual(['tel:000']);
 });
 
 test('it is one tap from Beach Detail', async () => {
-  await launch();
+  await launchApp();
   await openBeach();
-  await press(/^Emergency/);
+  await pressControl(/^Emergency/);
   expect(screen.getByText('Read out your location')).toBeVisible();
 });
 
 test('a fresh install offline shows coordinates, age, accuracy and advice', async () => {
-  await launch((device) => device.network.setConnected(false));
+  await launchApp((device) => device.network.setConnected(false));
   await openEmergency();
   expect(screen.getByText('33.8892° S')).toBeVisible();
   expect(screen.getByText('151.2735° E')).toBeVisible();
@@ -51,7 +51,7 @@ test('a fresh install offline shows coordinates, age, accuracy and advice', asyn
 });
 
 test('the beach is named offline after a relaunch, from the cached list', async () => {
-  const context = await launch();
+  const context = await launchApp();
   await applyChange(() => context.device.network.setConnected(false));
   await renderApp(context);
   await openEmergency();
@@ -59,7 +59,7 @@ test('the beach is named offline after a relaunch, from the cached list', async 
 });
 
 test('opening takes a new fix, and names no beach over 2 km from it', async () => {
-  const { device } = await launch();
+  const { device } = await launchApp();
   device.location.position = { ...POSITIONS.Bondi, lat: -33.87 };
   await openEmergency();
   expect(screen.getByText('33.8700° S')).toBeVisible();
@@ -67,7 +67,7 @@ test('opening takes a new fix, and names no beach over 2 km from it', async () =
 });
 
 test('a satellite fix replaces the quick one', async () => {
-  const { device } = await launch();
+  const { device } = await launchApp();
   jest
     .spyOn(device.location, 'getCurrentFix')
     .mockImplementation(async (accuracy) => ({
@@ -83,7 +83,7 @@ test('a satellite fix replaces the quick one', async () => {
 });
 
 test('the fix follows the device while the screen is open', async () => {
-  const { device } = await launch();
+  const { device } = await launchApp();
   await openEmergency();
   device.location.position = POSITIONS.Hobart;
   await advanceTime(FIX_INTERVAL_MS);
@@ -91,7 +91,7 @@ test('the fix follows the device while the screen is open', async () => {
 });
 
 test('an old fix shows its age and names no beach', async () => {
-  const { device } = await launch();
+  const { device } = await launchApp();
   await openEmergency();
   device.location.setMode('noFix');
   await advanceTime(190_000);
@@ -101,7 +101,7 @@ test('an old fix shows its age and names no beach', async () => {
 });
 
 test('the warning about an old fix precedes its coordinates', async () => {
-  const { device } = await launch();
+  const { device } = await launchApp();
   await openEmergency();
   device.location.setMode('noFix');
   await advanceTime(190_000);
@@ -110,33 +110,37 @@ test('the warning about an old fix precedes its coordinates', async () => {
 });
 
 test('an approximate fix names no beach', async () => {
-  await launch((device) => device.location.setMode('approximate'));
+  await launchApp((device) => device.location.setMode('approximate'));
   await openEmergency();
   expect(screen.getByText(/accurate to about 6.0 km/)).toBeVisible();
   expect(screen.queryByText(/^Near /)).toBeNull();
 });
 
 test('with location denied it says how to describe the place, and still calls', async () => {
-  const { device } = await launch(({ location }) => location.setMode('denied'));
+  const { device } = await launchApp(({ location }) =>
+    location.setMode('denied'),
+  );
   await openEmergency();
   expect(screen.getByText(/nearest road or beach marker/)).toBeVisible();
-  await press('Call 000');
+  await pressControl('Call 000');
   expect(device.externalApps.openedUrls).toEqual(['tel:000']);
 });
 
 test('Retry locates again after a timeout', async () => {
-  const { device } = await launch(({ location }) => location.setMode('noFix'));
+  const { device } = await launchApp(({ location }) =>
+    location.setMode('noFix'),
+  );
   await openEmergency();
   await advanceTime(LOCATION_TIMEOUT_MS);
   device.location.setMode('granted');
-  await press('Retry');
+  await pressControl('Retry');
   expect(screen.getByText('33.8892° S')).toBeVisible();
 });
 
 test('the CPR link opens the article', async () => {
-  await launch();
+  await launchApp();
   await openEmergency();
-  await press(/^How to give CPR/);
+  await pressControl(/^How to give CPR/);
   expect(
     screen.getByText('Start CPR: 30 compressions, then 2 breaths'),
   ).toBeVisible();

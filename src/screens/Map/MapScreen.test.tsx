@@ -19,7 +19,7 @@ import {
   applyChange,
   openBeach,
   openTab,
-  press,
+  pressControl,
   renderApp,
   setTime,
 } from '../../../test/renderApp';
@@ -93,7 +93,7 @@ describe('the pin card', () => {
   test('shows the name, patrol status and rating', async () => {
     await renderMap();
 
-    await press('Bondi Beach pin');
+    await pressControl('Bondi Beach pin');
 
     expect(screen.getByTestId('beach-row')).toHaveTextContent(
       /Bondi Beach.*0\.4 km.*Patrolled now.*High/,
@@ -102,7 +102,7 @@ describe('the pin card', () => {
 
   test('opens Beach Detail', async () => {
     await renderMap();
-    await press('Bondi Beach pin');
+    await pressControl('Bondi Beach pin');
 
     await openBeach('Bondi Beach');
 
@@ -111,7 +111,7 @@ describe('the pin card', () => {
 
   test('gives way to the legend after a press on the map', async () => {
     await renderMap();
-    await press('Bondi Beach pin');
+    await pressControl('Bondi Beach pin');
 
     await applyChange(getMapProps().onBackgroundPress);
 
@@ -122,14 +122,14 @@ describe('the pin card', () => {
   test('does not rule out patrols beyond the 24 hours of a pin', async () => {
     await renderMap();
 
-    await press('Tamarama Beach pin');
+    await pressControl('Tamarama Beach pin');
 
     expect(screen.getByText('None for the rest of today')).toBeOnTheScreen();
   });
 
   test('survives a reload that leaves its beach out', async () => {
     await renderMap();
-    await press('Bondi Beach pin');
+    await pressControl('Bondi Beach pin');
 
     await panTo(COTTESLOE_CAMERA);
 
@@ -142,7 +142,7 @@ describe('the pin card', () => {
     ['out of view', COTTESLOE_CAMERA],
   ])('learns of a closure while its beach is %s', async (_name, camera) => {
     const { server } = await renderMap();
-    await press('Bondi Beach pin');
+    await pressControl('Bondi Beach pin');
     server.beaches[0] = buildBeach({ activeReports: [CLOSURE] });
 
     await panTo(camera);
@@ -155,7 +155,7 @@ describe('the list', () => {
   test('has the beaches in view, closest first', async () => {
     await renderMap(createMapContext([buildUnpatrolledBeach(), buildBeach()]));
 
-    await press('2 beaches. List');
+    await pressControl('2 beaches. List');
 
     const [firstRow, secondRow] = screen.getAllByTestId('beach-row');
     expect(firstRow).toHaveTextContent(/Bondi Beach/);
@@ -165,7 +165,7 @@ describe('the list', () => {
   test('names the source of its patrol times', async () => {
     await renderMap();
 
-    await press('2 beaches. List');
+    await pressControl('2 beaches. List');
 
     expect(screen.getByText(/^Patrol times: Test data/)).toBeOnTheScreen();
   });
@@ -173,9 +173,9 @@ describe('the list', () => {
   test('widens the view without a gesture', async () => {
     const manly = buildBeach({ id: 'manly', name: 'Manly Beach', lat: -33.8 });
     await renderMap(createMapContext([buildBeach(), manly]));
-    await press('1 beach. List');
+    await pressControl('1 beach. List');
 
-    await press('Zoom out');
+    await pressControl('Zoom out');
 
     expect(screen.getByText('Manly Beach')).toBeOnTheScreen();
   });
@@ -186,7 +186,7 @@ test('a build without a Mapbox token explains itself and offers Search', async (
   await openTab('Map');
   expect(screen.getByText("The map isn't available")).toBeOnTheScreen();
 
-  await press('Search');
+  await pressControl('Search');
 
   expect(screen.getByRole('tab', { name: 'Search' })).toBeSelected();
 });

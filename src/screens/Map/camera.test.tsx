@@ -12,7 +12,11 @@ import {
   panTo,
   renderMap,
 } from '../../../test/mapScreen';
-import { advanceTime, applyChange, press } from '../../../test/renderApp';
+import {
+  advanceTime,
+  applyChange,
+  pressControl,
+} from '../../../test/renderApp';
 import { LOCATION_TIMEOUT_MS } from '../../stores/LocationStore';
 import { COUNTRY_CAMERA, LOCAL_ZOOM } from '../../stores/MapCameraStore';
 
@@ -170,7 +174,7 @@ describe('moving the camera', () => {
     await renderMap();
     await panTo({ lat: -33.89, lng: 151.33, zoom: 12 });
 
-    await press('No beaches here. Zoom out');
+    await pressControl('No beaches here. Zoom out');
 
     expect(listPinIds()).toEqual(['bondi', 'tamarama']);
   });
@@ -181,7 +185,7 @@ describe('recentre', () => {
     const { device } = await renderMap();
     device.location.position = POSITIONS.Cottesloe;
 
-    await press(RECENTRE_LABEL);
+    await pressControl(RECENTRE_LABEL);
 
     expect(listPinIds()).toEqual(['cottesloe']);
   });
@@ -189,7 +193,7 @@ describe('recentre', () => {
   test('explains that location is denied', async () => {
     await renderMapWithLocation('denied');
 
-    await press(RECENTRE_LABEL);
+    await pressControl(RECENTRE_LABEL);
 
     expect(
       screen.getByText('Turn it on to see where you are on the map.'),
@@ -199,7 +203,7 @@ describe('recentre', () => {
   test('explains that no fix came', async () => {
     await renderMapWithLocation('noFix');
 
-    await press(RECENTRE_LABEL);
+    await pressControl(RECENTRE_LABEL);
     await advanceTime(LOCATION_TIMEOUT_MS);
 
     expect(screen.getByText("Couldn't find your location")).toBeOnTheScreen();

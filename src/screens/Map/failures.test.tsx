@@ -12,7 +12,7 @@ import {
   advanceTime,
   applyChange,
   openBeach,
-  press,
+  pressControl,
   renderApp,
   setTime,
 } from '../../../test/renderApp';
@@ -27,7 +27,7 @@ test.each(['failing', 'html', 'empty', 'truncated'] as const)(
     expect(screen.getByText("Couldn't load beaches")).toBeOnTheScreen();
     context.server.setMode('ok');
 
-    await press('Retry');
+    await pressControl('Retry');
 
     expect(listPinIds()).toEqual(['bondi', 'tamarama']);
   },
@@ -58,7 +58,7 @@ test('offline, the tab says so and lists the cached saved beaches', async () => 
   const context = createMapContext();
   await renderApp(context);
   await openBeach('Bondi Beach');
-  await press('Save');
+  await pressControl('Save');
   await applyChange(() => context.device.network.setConnected(false));
   await renderApp(context);
 
@@ -81,7 +81,7 @@ test('offline, the last pins still open their cards and show their age', async (
   const { device } = await renderMap();
   await applyChange(() => device.network.setConnected(false));
 
-  await press('Bondi Beach pin');
+  await pressControl('Bondi Beach pin');
 
   expect(screen.getByTestId('beach-row')).toHaveTextContent(/Bondi Beach/);
   expect(screen.getByText(/^Pins are from 10:00 am/)).toBeOnTheScreen();
@@ -90,7 +90,7 @@ test('offline, the last pins still open their cards and show their age', async (
 test('offline, the pin card expires with the pins after 24 hours', async () => {
   const { device } = await renderMap();
   await applyChange(() => device.network.setConnected(false));
-  await press('Bondi Beach pin');
+  await pressControl('Bondi Beach pin');
 
   await setTime('2027-01-17T10:01:00+11:00');
 

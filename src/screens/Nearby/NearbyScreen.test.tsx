@@ -10,7 +10,7 @@ import {
   advanceTime,
   applyChange,
   createTestContext,
-  press,
+  pressControl,
   renderApp,
   setTime,
 } from '../../../test/renderApp';
@@ -147,7 +147,7 @@ describe('the nearest patrolled beach card', () => {
     const context = createTestContext();
     await renderApp(context);
 
-    await press('Directions to Bondi Beach');
+    await pressControl('Directions to Bondi Beach');
 
     expect(context.device.externalApps.openedUrls).toEqual([
       'https://maps.apple.com/?daddr=-33.8915,151.2767',
@@ -161,7 +161,7 @@ describe('"Patrolled only"', () => {
       createTestContext([...buildCoast(20), buildBeach({ lat: -34.05 })]),
     );
 
-    await press('Patrolled only', 'switch');
+    await pressControl('Patrolled only', 'switch');
 
     expect(listRowNames()).toEqual(['Bondi Beach']);
   });
@@ -171,16 +171,16 @@ describe('"Patrolled only"', () => {
     await renderApp(context);
     await applyChange(() => context.device.network.setConnected(false));
 
-    await press('Patrolled only', 'switch');
+    await pressControl('Patrolled only', 'switch');
 
     expect(listRowNames()).toEqual(['Bondi Beach']);
   });
 
   test('offers every beach again when none is patrolled', async () => {
     await renderApp(createTestContext([buildUnpatrolledBeach()]));
-    await press('Patrolled only', 'switch');
+    await pressControl('Patrolled only', 'switch');
 
-    await press('Show all beaches');
+    await pressControl('Show all beaches');
 
     expect(listRowNames()).toEqual(['Tamarama Beach']);
   });
@@ -192,7 +192,7 @@ test('inland, the screen says that no beach is in range and links to the map', a
   await renderApp(context);
   expect(screen.getByText('No beaches within 100 km')).toBeOnTheScreen();
 
-  await press('Open the map');
+  await pressControl('Open the map');
 
   expect(screen.getByRole('tab', { name: 'Map' })).toBeSelected();
 });

@@ -4,7 +4,7 @@ import {
   advanceTime,
   applyChange,
   createTestContext,
-  press,
+  pressControl,
   pullToRefresh,
   renderApp,
 } from '../../../test/renderApp';
@@ -39,7 +39,7 @@ test.each(['failing', 'empty', 'html', 'truncated'])(
     expect(screen.getByText("Couldn't load beaches")).toBeOnTheScreen();
 
     server.setMode('ok');
-    await press('Retry');
+    await pressControl('Retry');
 
     expect(screen.getByTestId('beach-row')).toBeOnTheScreen();
   },

@@ -3,7 +3,7 @@ import {
   advanceTime,
   applyChange,
   createTestContext,
-  press,
+  pressControl,
   renderApp,
 } from '../../../test/renderApp';
 import { LOCATION_TIMEOUT_MS } from '../../stores/LocationStore';
@@ -28,7 +28,7 @@ test('acceptance check 2: denying location shows the message with Search and Set
 test('the Settings button opens the system settings', async () => {
   const { device } = await renderWithLocationMode('denied');
 
-  await press('Settings');
+  await pressControl('Settings');
 
   expect(device.externalApps.settingsOpenCount).toBe(1);
 });
@@ -36,7 +36,7 @@ test('the Settings button opens the system settings', async () => {
 test('the Search button opens the Search tab', async () => {
   await renderWithLocationMode('denied');
 
-  await press('Search');
+  await pressControl('Search');
 
   expect(screen.getByRole('tab', { name: 'Search' })).toBeSelected();
 });

@@ -11,7 +11,7 @@ import {
   applyChange,
   createTestContext,
   openBeach,
-  press,
+  pressControl,
   pullToRefresh,
   renderApp,
   setTime,
@@ -38,7 +38,7 @@ async function returnFromBackground({ device }, instant) {
   await applyChange(() => device.lifecycle.emit(true));
 }
 
-function disconnect({ device }) {
+function disconnectNetwork({ device }) {
   return applyChange(() => device.network.setConnected(false));
 }
 
@@ -79,7 +79,7 @@ describe('a slow fix', () => {
 test('an offline launch with no fix shows the last list with its age', async () => {
   const context = await renderNearby();
   context.device.location.setMode('noFix');
-  await disconnect(context);
+  await disconnectNetwork(context);
 
   await renderApp(context);
   await advanceTime(LOCATION_TIMEOUT_MS);
@@ -103,14 +103,14 @@ describe('a closure that only Beach Detail has fetched', () => {
     const context = await renderNearby();
     context.server.beaches = [CLOSED_BEACH];
     await openBeach();
-    await disconnect(context);
+    await disconnectNetwork(context);
     return context;
   }
 
   test('shows in the row', async () => {
     await fetchClosureThenDisconnect();
 
-    await press('Back');
+    await pressControl('Back');
 
     expect(screen.getByTestId('beach-row')).toHaveTextContent(/Closed/);
   });
@@ -134,7 +134,7 @@ describe('offline, the nearest patrolled beach card', () => {
       buildBeach({ patrolSessions }),
       buildBeach({ id: 'cronulla', name: 'Cronulla Beach', lat: -34.05 }),
     ]);
-    await disconnect(context);
+    await disconnectNetwork(context);
 
     await setTime('2027-01-16T11:00:00+11:00');
 
@@ -143,7 +143,7 @@ describe('offline, the nearest patrolled beach card', () => {
   });
 
   test('claims nothing when every known patrol has ended', async () => {
-    await disconnect(await renderNearby());
+    await disconnectNetwork(await renderNearby());
 
     await setTime('2027-01-16T17:00:00+11:00');
 
@@ -157,7 +157,7 @@ describe('with "Patrolled only" on', () => {
       buildBeach(),
       buildUnpatrolledBeach(POSITIONS.Darwin),
     ]);
-    await press('Patrolled only', 'switch');
+    await pressControl('Patrolled only', 'switch');
 
     device.location.position = POSITIONS.Darwin;
     await pullToRefresh();
@@ -167,10 +167,10 @@ describe('with "Patrolled only" on', () => {
 
   test('a closure reaches the list that is cached', async () => {
     const context = await renderNearby();
-    await press('Patrolled only', 'switch');
+    await pressControl('Patrolled only', 'switch');
     context.server.beaches = [CLOSED_BEACH];
     await pullToRefresh();
-    await disconnect(context);
+    await disconnectNetwork(context);
 
     await renderApp(context);
 

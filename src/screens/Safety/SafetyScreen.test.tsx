@@ -6,7 +6,7 @@ import {
   applyChange,
   createTestContext,
   openTab,
-  press,
+  pressControl,
   renderApp,
 } from '../../../test/renderApp';
 import { BUNDLED_ARTICLES } from '../../assets/generated/bundledGuide';
@@ -20,7 +20,7 @@ test('acceptance check 10: Rip currents renders its text and images on a fresh i
   const context = createTestContext();
   context.device.network.setConnected(false);
   await openSafety(context);
-  await press('Rip currents');
+  await pressControl('Rip currents');
 
   expect(screen.getByText('Stay calm and float')).toBeVisible();
   expect(screen.getByText('Never swim against a rip.')).toBeVisible();
@@ -51,7 +51,7 @@ test('a topic that the server adds gets a tile on reconnection', async () => {
   expect(screen.queryByText('Reefs')).toBeNull();
 
   await applyChange(() => context.device.network.setConnected(true));
-  await press('Reefs');
+  await pressControl('Reefs');
   expect(screen.getByRole('img', { name: 'First picture' })).toBeVisible();
 });
 

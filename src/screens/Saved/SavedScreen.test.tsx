@@ -16,7 +16,7 @@ import {
   applyChange,
   openBeach,
   openTab,
-  press,
+  pressControl,
   pullToRefresh,
   renderApp,
   setTime,
@@ -104,7 +104,7 @@ test('undo restores a beach to its position, and follows it again', async () => 
   await swipeRow();
   expect([...alertServer.followedIds]).toEqual(['tamarama']);
 
-  await press('Undo');
+  await pressControl('Undo');
 
   expect(listRowLabels()[0]).toMatch(/^Bondi Beach.*Following$/);
   expect(alertServer.followedIds).toContain('bondi');
@@ -126,8 +126,8 @@ test('a second tap on the star removes the beach', async () => {
   await launchWithBondiSaved();
   await openBeach();
 
-  await press('Remove from Saved');
-  await press('Back');
+  await pressControl('Remove from Saved');
+  await pressControl('Back');
 
   expect(screen.getByText(EMPTY_TEXT)).toBeOnTheScreen();
 });
@@ -149,7 +149,7 @@ test('says when notifications were later turned off, and links to Settings', asy
 
   device.push.setPermission('denied');
   await applyChange(() => device.lifecycle.leaveAndReturn());
-  await press('Turn on in Settings');
+  await pressControl('Turn on in Settings');
 
   expect(screen.getByText('Notifications are off')).toBeOnTheScreen();
   expect(device.externalApps.settingsOpenCount).toBe(1);
@@ -173,7 +173,7 @@ test('a failed save is shown, and leaves the star off', async () => {
   await openBeach();
   failWrites(context, /^saved\//);
 
-  await press('Save');
+  await pressControl('Save');
 
   expect(screen.getByText("Couldn't save that change")).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Save' })).toBeOnTheScreen();
@@ -217,7 +217,7 @@ test('storage that cannot be read is not shown as an empty list', async () => {
   expect(screen.queryByText(EMPTY_TEXT)).toBeNull();
 
   getAllKeys.mockRestore();
-  await press('Retry');
+  await pressControl('Retry');
 
   expect(getRow()).toBeOnTheScreen();
 });

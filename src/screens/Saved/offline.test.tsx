@@ -12,7 +12,7 @@ import { buildBeach, buildReport } from '../../../test/builders';
 import {
   openBeach,
   openTab,
-  press,
+  pressControl,
   pullToRefresh,
   renderApp,
   setTime,
@@ -48,7 +48,7 @@ test('acceptance check 11: a report one minute from expiry is gone after a wait 
     createAlertContext([buildBeach({ activeReports: [report] })]),
   );
   await openBeach();
-  await press(/^Hazards/, 'tab');
+  await pressControl(/^Hazards/, 'tab');
   expect(screen.getByText(report.note)).toBeOnTheScreen();
 
   await setTime(report.expiresAt);
@@ -59,11 +59,11 @@ test('acceptance check 11: a report one minute from expiry is gone after a wait 
 });
 
 describe('a beach cached on Saturday at 16:30', () => {
-  const launch = () =>
+  const saveOnSaturday = () =>
     launchAndSave(createAlertContext(undefined, '2027-01-16T16:30:00+11:00'));
 
   test('regression case 8: on Sunday it is not "Patrolled now", and shows its age', async () => {
-    await relaunchOffline(await launch(), '2027-01-17T07:00:00+11:00');
+    await relaunchOffline(await saveOnSaturday(), '2027-01-17T07:00:00+11:00');
     expect(getRow()).toHaveTextContent(/Not patrolled/);
 
     await openBeach();
@@ -77,7 +77,7 @@ describe('a beach cached on Saturday at 16:30', () => {
   });
 
   test('regression case 8: after 24 hours it is still in Saved, and claims no status', async () => {
-    await relaunchOffline(await launch(), '2027-01-17T16:31:00+11:00');
+    await relaunchOffline(await saveOnSaturday(), '2027-01-17T16:31:00+11:00');
 
     expect(listRowLabels()).toEqual([
       'Bondi Beach. Bondi, NSW. Status unknown',
@@ -86,7 +86,7 @@ describe('a beach cached on Saturday at 16:30', () => {
   });
 
   test('regression case 8: after 24 hours its detail has expired', async () => {
-    await relaunchOffline(await launch(), '2027-01-17T16:31:00+11:00');
+    await relaunchOffline(await saveOnSaturday(), '2027-01-17T16:31:00+11:00');
 
     await openBeach();
 
@@ -105,7 +105,7 @@ describe('cached reports, offline at 14:01', () => {
     note: 'Algal bloom.',
   });
 
-  async function launch(activeReports) {
+  async function launchAndExpireClosure(activeReports) {
     const context = createAlertContext([buildBeach({ activeReports })]);
     await relaunchOffline(
       await launchAndSave(context),
@@ -116,23 +116,23 @@ describe('cached reports, offline at 14:01', () => {
   }
 
   test('regression case 9: an expired closure leaves the row, the banner and the list', async () => {
-    await launch([closure]);
+    await launchAndExpireClosure([closure]);
     expect(listRowLabels()).toEqual([
       expect.not.stringMatching(/Closed|hazard reported/i),
     ]);
 
     await openBeach();
-    await press(/^Hazards/, 'tab');
+    await pressControl(/^Hazards/, 'tab');
 
     expect(screen.queryByTestId('alert-banner')).toBeNull();
     expect(screen.queryByText(closure.note)).toBeNull();
   });
 
   test('regression case 9: reports with no expiry or an unknown type remain', async () => {
-    await launch([closure, endlessReport, newTypeReport]);
+    await launchAndExpireClosure([closure, endlessReport, newTypeReport]);
 
     await openBeach();
-    await press(/^Hazards/, 'tab');
+    await pressControl(/^Hazards/, 'tab');
 
     expect(screen.getByTestId('alert-banner')).toHaveTextContent(
       /Major hazard/,
@@ -160,7 +160,7 @@ test('a beach saved offline takes its status from the cached detail', async () =
   await renderApp(context);
   await openBeach();
   await setConnected(context, false);
-  await press('Save');
+  await pressControl('Save');
 
   await relaunchOffline(context, '2027-01-16T12:00:00+11:00');
 

@@ -5,7 +5,7 @@ import {
   advanceTime,
   applyChange,
   openBeach,
-  press,
+  pressControl,
 } from '../../../test/renderApp';
 import { renderSearch, typeQuery } from '../../../test/searchActions';
 import { FAILURE_RETRY_INTERVAL_MS } from '../../hooks/useFailureRetry';
@@ -79,7 +79,7 @@ test("a place lists its beaches with their distance from the place's centre", as
   await renderSearch();
   await typeQuery('syd');
 
-  await press(/Beaches near Sydney/);
+  await pressControl(/Beaches near Sydney/);
 
   expect(screen.getByText('Within 25 km of Sydney')).toBeOnTheScreen();
   expect(screen.getByText('6.9 km · Bondi')).toBeOnTheScreen();
@@ -88,9 +88,9 @@ test("a place lists its beaches with their distance from the place's centre", as
 test('going back from a place restores the typed text', async () => {
   await renderSearch();
   await typeQuery('syd');
-  await press(/Beaches near Sydney/);
+  await pressControl(/Beaches near Sydney/);
 
-  await press('Back to search');
+  await pressControl('Back to search');
 
   expect(screen.getByDisplayValue('syd')).toBeOnTheScreen();
 });
@@ -98,7 +98,7 @@ test('going back from a place restores the typed text', async () => {
 test('a suggested region requests its beaches', async () => {
   const { server } = await renderSearch();
 
-  await press(/Beaches near Gold Coast/);
+  await pressControl(/Beaches near Gold Coast/);
 
   expect(server.listRequestUrls(/places/)[0].pathname).toBe(
     '/places/gold-coast-qld/beaches',
@@ -131,9 +131,9 @@ test('offline, the screen says so and lists the saved beaches', async () => {
   const { device } = await renderSearch();
   await typeQuery('bondi');
   await openBeach();
-  await press(/^Save/);
-  await press('Back');
-  await press('Clear search');
+  await pressControl(/^Save/);
+  await pressControl('Back');
+  await pressControl('Clear search');
 
   await applyChange(() => device.network.setConnected(false));
 

@@ -3,7 +3,7 @@ import { buildBeach, buildReport, buildSession } from '../../../test/builders';
 import {
   advanceTime,
   openBeach,
-  press,
+  pressControl,
   setTime,
 } from '../../../test/renderApp';
 import { renderSearch, typeQuery } from '../../../test/searchActions';
@@ -17,14 +17,14 @@ const BEACH = buildBeach({ patrolSessions: [buildSession(), FUTURE_SESSION] });
 const FUTURE_DATE = new Date(2027, 1, 6, 12);
 
 async function pickValue(buttonName, value) {
-  await press(buttonName);
+  await pressControl(buttonName);
   fireEvent(screen.getByTestId('date-time-picker'), 'confirm', value);
   await advanceTime();
 }
 
 async function searchOnDate(beach, date, query = 'bondi') {
   const context = await renderSearch([beach]);
-  await press('Future patrol', 'switch');
+  await pressControl('Future patrol', 'switch');
   await pickValue(/^Date/, date);
   await typeQuery(query);
   return context;
@@ -39,7 +39,7 @@ function getLastSearchParameters(server) {
 test('acceptance check 5: a place with no sessions on the date shows the empty message', async () => {
   await searchOnDate(BEACH, new Date(2027, 1, 9, 12), 'syd');
 
-  await press(/Beaches near Sydney/);
+  await pressControl(/Beaches near Sydney/);
 
   expect(
     screen.getByText('No beaches match. Try a nearby town.'),
@@ -95,7 +95,7 @@ test('clearing the time searches the whole day again', async () => {
   const { server } = await searchOnDate(BEACH, FUTURE_DATE);
   await pickValue(/^Time/, new Date(2027, 1, 6, 16, 30));
 
-  await press('Clear time');
+  await pressControl('Clear time');
 
   expect(getLastSearchParameters(server)).toEqual({
     query: 'bondi',
@@ -117,9 +117,9 @@ test.each([7, 23])(
 
 test('regression case 4: on 16 January the picker ends on 15 July', async () => {
   await renderSearch([BEACH], '2027-01-16T07:30:00+11:00');
-  await press('Future patrol', 'switch');
+  await pressControl('Future patrol', 'switch');
 
-  await press(/^Date/);
+  await pressControl(/^Date/);
 
   expect(screen.getByTestId('date-time-picker').props).toMatchObject({
     minimumDate: new Date(2027, 0, 16),
@@ -137,7 +137,7 @@ test('a chosen date that has passed becomes today', async () => {
 
 test('the default date stays the same after midnight', async () => {
   const { server } = await renderSearch([BEACH], '2027-01-16T23:58:00+11:00');
-  await press('Future patrol', 'switch');
+  await pressControl('Future patrol', 'switch');
   await setTime('2027-01-17T00:01:00+11:00');
 
   await typeQuery('bondi');

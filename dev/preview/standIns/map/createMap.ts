@@ -89,7 +89,7 @@ export function createMap(
       originalEvent !== undefined,
     ),
   );
-  // Browser tests wait for this attribute before they press or photograph.
+  // Browser tests wait for this attribute before a press or a screenshot.
   map.on('render', () => container.setAttribute('data-idle', 'false'));
   map.on('idle', () => container.setAttribute('data-idle', 'true'));
   return map;

@@ -3,7 +3,7 @@ import type { FeatureCollection, Position } from 'geojson';
 /** About the precision of the coastline, so a long edge stays where it is. */
 const MAX_CUT_DEG = 0.002;
 
-function stepTowards(from: Position, to: Position): Position {
+function interpolateTowards(from: Position, to: Position): Position {
   const [fromLng = 0, fromLat = 0] = from;
   const [toLng = 0, toLat = 0] = to;
   const lengthDeg = Math.hypot(toLng - fromLng, toLat - fromLat);
@@ -15,16 +15,16 @@ function stepTowards(from: Position, to: Position): Position {
 }
 
 /** One pass of Chaikin's algorithm over a closed `ring`. */
-function cutCorners(ring: Position[]): Position[] {
+function subdivideRing(ring: Position[]): Position[] {
   const points = ring.slice(1).flatMap((end, index) => {
     const start = ring[index]!;
-    return [stepTowards(start, end), stepTowards(end, start)];
+    return [interpolateTowards(start, end), interpolateTowards(end, start)];
   });
   return [...points, points[0]!];
 }
 
 export function smoothRing(ring: Position[]): Position[] {
-  return cutCorners(cutCorners(ring));
+  return subdivideRing(subdivideRing(ring));
 }
 
 /** Rounds Australia's coast, which is jagged at the zoom of a single beach. */

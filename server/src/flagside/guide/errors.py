@@ -8,7 +8,7 @@ class ArticleNotFoundError(DomainError):
     code = "article_not_found"
 
     def __init__(self, article_id: str) -> None:
-        super().__init__(f"No guide article has articleId={article_id!r}")
+        super().__init__(f"No guide article has article_id={article_id!r}")
 
 
 class ImageNotFoundError(DomainError):

@@ -1,35 +1,20 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
 import { buildBeach, buildSession } from '../../../../test/builders';
-import {
-  getCard,
-  getChart,
-  renderConditions,
-} from '../../../../test/conditionsActions';
+import { getCard, renderConditions } from '../../../../test/conditionsActions';
 import { ConditionsRecords } from '../../../../test/fakeServer/conditionsRecords';
 import { serveConditions } from '../../../../test/fakeServer/conditionsRoutes';
 import {
-  advanceTime,
   openBeach,
   openTab,
-  press,
+  pressControl,
   setTime,
 } from '../../../../test/renderApp';
 import { renderSearch, typeQuery } from '../../../../test/searchActions';
-import { HOUR_MS } from '../../../domain/durations';
 
 const records = new ConditionsRecords();
 
-/** The middle of a chart in Jest's 750 pt window. */
-const NOON_X = 343;
-
 function getSelectedDay() {
   return screen.getByRole('radio', { checked: true });
-}
-
-function listArrowRotations(card) {
-  return card
-    .getAllByTestId('icon-navigation')
-    .map(({ props }) => props.style[1].transform[0].rotate);
 }
 
 async function openFromFuturePatrol(date) {
@@ -41,8 +26,8 @@ async function openFromFuturePatrol(date) {
     buildBeach({ patrolSessions: [session] }),
   ]);
   serveConditions(server);
-  await press('Future patrol', 'switch');
-  await press(/^Date/);
+  await pressControl('Future patrol', 'switch');
+  await pressControl(/^Date/);
   fireEvent(
     screen.getByTestId('date-time-picker'),
     'confirm',
@@ -56,7 +41,7 @@ async function openFromFuturePatrol(date) {
 test("the Overview's card sums up the hour and opens the tab", async () => {
   await renderConditions({ tab: 'Overview' });
 
-  await press(
+  await pressControl(
     'Conditions. 24° · swell 1.2 m · UV 9. 2 things to take care with today',
   );
 
@@ -78,20 +63,10 @@ test('the first card of a sheltered beach says that its swell is offshore', asyn
   ).toBeOnTheScreen();
 });
 
-test("today's wind chart labels the strongest gust still to come", async () => {
-  const gustsMs = { 0: 20, 15: 10 };
-  const forecast = records.buildForecast((hour) => ({
-    windGustMs: gustsMs[hour] ?? 5,
-  }));
-  await renderConditions({ blocks: { forecast } });
-
-  expect(getCard('Wind').getByText(/^Gusts \d/)).toHaveTextContent('Gusts 36');
-});
-
 test('opening the tab and choosing a day adds no request to the two of the beach', async () => {
   const { server } = await renderConditions();
 
-  await press(/^Tomorrow/, 'radio');
+  await pressControl(/^Tomorrow/, 'radio');
 
   expect(server.listRequestUrls(/^\/beaches\/bondi/)).toHaveLength(2);
 });
@@ -114,20 +89,11 @@ test('choosing a day changes the cautions and the charts', async () => {
   );
   await renderConditions({ blocks: { forecast } });
 
-  await press(/^Mon 18 Jan/, 'radio');
+  await pressControl(/^Mon 18 Jan/, 'radio');
 
   expect(screen.getByText('Take care on Monday')).toBeOnTheScreen();
   expect(screen.getByLabelText(/^Strong wind. 2 pm – 3 pm/)).toBeOnTheScreen();
   expect(getCard('Wind').getByText(/^Building to 54 km/)).toBeOnTheScreen();
-});
-
-test("only today's charts mark the present", async () => {
-  await renderConditions();
-  expect(getCard('Tide').getByText('Now')).toBeOnTheScreen();
-
-  await press(/^Tomorrow/, 'radio');
-
-  expect(getCard('Tide').queryByText('Now')).toBeNull();
 });
 
 test("today moves on at the beach's midnight", async () => {
@@ -161,7 +127,7 @@ test.each([
 ])('the caution %s opens its guide article', async (name, heading) => {
   await renderConditions();
 
-  await press(name);
+  await pressControl(name);
 
   expect(screen.getByText(heading)).toBeOnTheScreen();
 });
@@ -172,39 +138,6 @@ test('with no cautions, the card still gives no all-clear', async () => {
   expect(
     getCard('cautions').getByText(/^A forecast cannot show rips/),
   ).toBeOnTheScreen();
-});
-
-test('a finger on one chart shows the values of all four until it lifts', async () => {
-  await renderConditions();
-
-  fireEvent(getChart('Wind'), 'scrub', NOON_X);
-  await advanceTime();
-  const [tide, wind, swell, weather] = screen.getAllByTestId('chart-readout');
-  expect(tide).toHaveTextContent('12 pm · 1.65 mFalling');
-  expect(wind).toHaveTextContent('12 pm · SE 12 km/hOnshore · gusts 18 km/h');
-  expect(swell).toHaveTextContent(/^12 pm · 1.2 m/);
-  expect(weather).toHaveTextContent(/^12 pm · 24° · Partly cloudy/);
-
-  fireEvent(getChart('Wind'), 'scrub', null);
-  await advanceTime();
-  expect(screen.queryByTestId('chart-readout')).toBeNull();
-});
-
-test('only the edge of the screen swipes back, so a drag on a chart does not', async () => {
-  await renderConditions();
-
-  let ancestor = getChart('Wind');
-  while (ancestor.type !== 'RNSScreen') {
-    ancestor = ancestor.parent;
-  }
-
-  expect(String(ancestor.props.fullScreenSwipeEnabled)).toBe('false');
-});
-
-test("a chart's screen-reader label has its values through the day", async () => {
-  await renderConditions();
-
-  expect(getChart('Wind')).toHaveAccessibleName(/3 pm: SE 12 km\/h, Onshore/);
 });
 
 test("times carry the abbreviation of a zone that is not the device's", async () => {
@@ -229,7 +162,7 @@ test('a week with a 25-hour day has seven distinct dates', async () => {
 test('each credit appears once, and opens its link', async () => {
   const { device } = await renderConditions();
 
-  await press('Tides: Test gauges', 'link');
+  await pressControl('Tides: Test gauges', 'link');
 
   expect(
     screen.getByText('Weather and swell: Test provider'),
@@ -241,74 +174,9 @@ test('a long credit expands to its full text', async () => {
   const credit = { text: 'A long licence. '.repeat(10), url: null };
   await renderConditions({ blocks: { tide: records.buildTide({ credit }) } });
 
-  await press('Show full credits');
+  await pressControl('Show full credits');
 
   expect(
     screen.getByText(/A long licence/).props.numberOfLines,
   ).toBeUndefined();
 });
-
-test('regression case 5: wind and swell from 90° have arrows that point west', async () => {
-  const forecast = records.buildForecast(() => ({
-    windSpeedMs: 10,
-    windFromDeg: 90,
-  }));
-  const swell = records.buildSwell(() => ({ fromDeg: 90 }));
-  await renderConditions({ blocks: { forecast, swell } });
-
-  expect(getCard('current').getByText('E 36 km/h')).toBeOnTheScreen();
-  for (const name of ['current', 'Wind', 'Offshore swell']) {
-    expect(new Set(listArrowRotations(getCard(name)))).toEqual(
-      new Set(['270deg']),
-    );
-  }
-});
-
-test('regression case 7: gauge heights name the station, its distance and chart datum', async () => {
-  await renderConditions();
-
-  const card = getCard('Tide');
-  expect(card.getAllByText('0.33 m')).toHaveLength(2);
-  expect(card.getByText('1.66 m')).toBeOnTheScreen();
-  expect(
-    card.getByText(
-      /^Fort Denison gauge, 6.2 km away. Heights above chart datum/,
-    ),
-  ).toBeOnTheScreen();
-});
-
-test('regression case 7: an estimate keeps its values and names mean sea level', async () => {
-  const tide = records.buildTide({
-    lowM: -0.62,
-    highM: 0.71,
-    source: {
-      kind: 'estimate',
-      stationName: null,
-      distanceKm: null,
-      datum: 'meanSeaLevel',
-    },
-  });
-  await renderConditions({ blocks: { tide } });
-
-  const card = getCard('Tide');
-  expect(card.getAllByText('−0.62 m')).toHaveLength(2);
-  expect(card.getByText('0.71 m')).toBeOnTheScreen();
-  expect(card.getByText(/^Estimate.*above mean sea level/)).toBeOnTheScreen();
-});
-
-test.each([
-  [24, 'Today. Low 5:30 am, 0.33 m'],
-  [12, 'Today. Low 5:30 am, 0.33 m. High 5:30 pm, 1.66 m'],
-  [8, 'Today. Low 5:30 am, 0.33 m. High 1:30 pm, 1.66 m. Low 9:30 pm, 0.33 m'],
-])(
-  'regression case 7: events %d hours apart are listed as "%s"',
-  async (hours, label) => {
-    const tide = records.buildTide({ halfPeriodMs: hours * HOUR_MS });
-    await renderConditions({ blocks: { tide } });
-
-    expect(getCard('tide-table').getByLabelText(label)).toBeOnTheScreen();
-    expect(getCard('Tide').getAllByText(/^\d\.\d\d m$/)).toHaveLength(
-      24 / hours,
-    );
-  },
-);

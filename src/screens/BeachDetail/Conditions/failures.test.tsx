@@ -12,7 +12,7 @@ import {
   applyChange,
   openBeach,
   openTab,
-  press,
+  pressControl,
   renderApp,
   setTime,
 } from '../../../../test/renderApp';
@@ -62,7 +62,7 @@ test('a retry loads the failed blocks while the others stay on screen', async ()
   const { switches } = await renderConditions({ mode: 'failing' });
   switches.mode = 'slow';
 
-  await press('Retry the wind forecast');
+  await pressControl('Retry the wind forecast');
   expect(screen.getByLabelText('Loading the wind forecast')).toBeOnTheScreen();
   expect(getChart('Tide')).toBeOnTheScreen();
 
@@ -88,7 +88,7 @@ test('a failed request offers a retry', async () => {
   context.server.setMode('ok');
   context.switches.mode = 'ok';
 
-  await press('Retry');
+  await pressControl('Retry');
 
   expect(getChart('Tide')).toBeOnTheScreen();
 });
@@ -175,7 +175,7 @@ describe('regression case 8: conditions cached yesterday', () => {
   test('say that they do not cover the seventh day', async () => {
     await reopenOffline(SUNDAY_MORNING);
 
-    await press('Sat 23 Jan', 'radio');
+    await pressControl('Sat 23 Jan', 'radio');
 
     expect(
       screen.getAllByText('The latest update does not cover this day'),

@@ -1,6 +1,6 @@
 import { screen, within } from '@testing-library/react-native';
 import { buildBeach } from '../../../../test/builders';
-import { press, renderBeachDetail } from '../../../../test/renderApp';
+import { pressControl, renderBeachDetail } from '../../../../test/renderApp';
 
 function getRatingCard() {
   return within(screen.getByTestId('hazard-rating-card'));
@@ -27,7 +27,7 @@ test('an unrated beach is to be treated as hazardous', async () => {
 test('the sheet says what the rating leaves out', async () => {
   await renderBeachDetail();
 
-  await press('What the rating means');
+  await pressControl('What the rating means');
 
   expect(
     screen.getByText(/leaves out sharks, stingers and crocodiles/),
@@ -37,7 +37,7 @@ test('the sheet says what the rating leaves out', async () => {
 test('a standing hazard opens the article that helps', async () => {
   await renderBeachDetail([buildBeach({ standingHazards: ['rips'] })]);
 
-  await press('Rips: read the safety advice');
+  await pressControl('Rips: read the safety advice');
 
   expect(
     screen.getByRole('heading', { name: 'Rip currents' }),
@@ -53,7 +53,7 @@ test('the summary shows its sections once it is expanded', async () => {
   ]);
   expect(screen.queryByText('Best in a southerly swell.')).toBeNull();
 
-  await press('Read more');
+  await pressControl('Read more');
 
   expect(screen.getByText('Best in a southerly swell.')).toBeOnTheScreen();
 });

@@ -9,7 +9,7 @@ import {
 import {
   openBeach,
   openTab,
-  press,
+  pressControl,
   renderApp,
 } from '../../../../test/renderApp';
 
@@ -25,14 +25,14 @@ test('acceptance check 8: with permission denied, the bell stays off and the Set
   const { device, alertServer } = await launchAtBondi();
   device.push.setPermission('denied');
 
-  await press('Follow');
+  await pressControl('Follow');
 
   expect(queryButton('Follow')).toBeOnTheScreen();
   expect(alertServer.followedIds.size).toBe(0);
   expect(
     screen.getByText(/allow notifications .* in Settings/),
   ).toBeOnTheScreen();
-  await press('Settings');
+  await pressControl('Settings');
   expect(device.externalApps.settingsOpenCount).toBe(1);
 });
 
@@ -48,7 +48,7 @@ test('unfollowing a beach keeps it saved', async () => {
   const { alertServer } = await launchAsFollower();
   await openBeach();
 
-  await press('Unfollow');
+  await pressControl('Unfollow');
 
   expect(alertServer.followedIds.size).toBe(0);
   expect(queryButton('Remove from Saved')).toBeOnTheScreen();
@@ -56,12 +56,12 @@ test('unfollowing a beach keeps it saved', async () => {
 
 test('only the first follow explains that alerts can be late', async () => {
   const context = await launchAtBondi();
-  await press('Follow');
+  await pressControl('Follow');
   expect(screen.getByText('Alerts can be late')).toBeOnTheScreen();
 
   await renderApp(context);
   await openBeach('Tamarama Beach');
-  await press('Follow');
+  await pressControl('Follow');
 
   expect(screen.queryByText('Alerts can be late')).toBeNull();
   expect(screen.getByText('Following Tamarama Beach')).toBeOnTheScreen();
