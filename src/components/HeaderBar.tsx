@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { JSX, ReactNode } from 'react';
 import { Animated, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useIsNarrowerThan } from '../hooks/useIsNarrowerThan';
 import { useNativeComponents } from '../hooks/useNativeComponents';
 import { brandColors, spacing } from '../theme';
 import { HeaderButton } from './IconButton';
@@ -30,6 +31,7 @@ export function HeaderBar({
   const { Gradient } = useNativeComponents();
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
+  const titleVariant = useIsNarrowerThan('regular') ? 'heading' : 'title';
   const textProps = {
     color: brandColors.onHeader,
     numberOfLines: 1,
@@ -52,7 +54,7 @@ export function HeaderBar({
           aria-hidden={opacity !== undefined}
           style={[styles.title, { opacity }]}
         >
-          <Text variant="title" role="heading" {...textProps}>
+          <Text variant={titleVariant} role="heading" {...textProps}>
             {title}
           </Text>
           {subtitle !== undefined && (

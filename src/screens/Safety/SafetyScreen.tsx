@@ -30,7 +30,7 @@ export const SafetyScreen = observer(function SafetyScreen() {
               fill={brandColors.closure}
             />
           }
-          title="Emergency? Call 000"
+          title={'Emergency? Call\u00A0000'}
           text="See your location to read out"
           onPress={() => navigation.navigate('Emergency')}
         />
