@@ -61,6 +61,19 @@ body {
     border-radius: 40px;
   }
 
+  /* react-native-web appends a modal to the body. The transform confines it to
+     the phone's screen, which starts 365px left of the page's centre. */
+  body > div:has([aria-modal]) {
+    position: fixed;
+    top: 50%;
+    left: calc(50% - 365px);
+    width: 390px;
+    height: min(844px, 100% - 40px);
+    overflow: hidden;
+    border-radius: 32px;
+    transform: translateY(-50%);
+  }
+
   #control-panel {
     display: block;
     width: 300px;
