@@ -51,6 +51,11 @@ export function getStartOfDayMs(zone: Zone, date: LocalDate): number {
   return subtractOffsetAt(subtractOffsetAt(wallClockMs));
 }
 
+/** Returns the next day's start, which is not always 24 hours later. */
+export function getEndOfDayMs(zone: Zone, date: LocalDate): number {
+  return getStartOfDayMs(zone, addDays(date, 1));
+}
+
 export function addDays(date: LocalDate, dayCount: number): LocalDate {
   return dayjs.utc(date).add(dayCount, 'day').format(LOCAL_DATE_FORMAT);
 }

@@ -1,10 +1,9 @@
 import type { BeachSummary, SessionTimes } from './beach';
 import {
-  addDays,
+  getEndOfDayMs,
   getLocalDate,
   getStartOfDayMs,
   type LocalDate,
-  type Zone,
 } from './localTime';
 
 export type PatrolProvider = SessionTimes['provider'];
@@ -61,10 +60,6 @@ export function isRosterPublished(
   date: LocalDate,
 ): boolean {
   return rosterEndDate !== null && date <= rosterEndDate;
-}
-
-function getEndOfDayMs(zone: Zone, date: LocalDate): number {
-  return getStartOfDayMs(zone, addDays(date, 1));
 }
 
 /** Lists the periods that fall on the beach's local `date`, by start. */

@@ -78,6 +78,11 @@ function buildPatrolDay(
   };
 }
 
+/** Lists each provider of `bars` once, in the order of lanes and legend. */
+export function listProviders(bars: readonly PatrolBar[]): PatrolProvider[] {
+  return [...new Set(bars.map((bar) => bar.provider))].sort();
+}
+
 /** Lists seven local days of patrols, from `today`. */
 export function listPatrolDays(roster: Roster, today: LocalDate): PatrolDay[] {
   return listDates(today, DAY_COUNT).map((date) =>

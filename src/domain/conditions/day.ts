@@ -2,6 +2,7 @@ import type { SunBlock } from '../../api/generated';
 import { HOUR_MS, MINUTE_MS } from '../durations';
 import {
   addDays,
+  getEndOfDayMs,
   formatDate,
   getLocalDate,
   getStartOfDayMs,
@@ -31,7 +32,7 @@ export function getDay(zone: Zone, date: LocalDate, nowMs: number): Day {
     zone,
     nowMs,
     startMs: getStartOfDayMs(zone, date),
-    endMs: getStartOfDayMs(zone, addDays(date, 1)),
+    endMs: getEndOfDayMs(zone, date),
   };
 }
 

@@ -1,7 +1,7 @@
 import { useState, type JSX } from 'react';
 import { StyleSheet, View, type DimensionValue } from 'react-native';
 import type { PatrolProvider } from '../../../domain/patrolStatus';
-import type { PatrolBar } from '../../../domain/patrolWeek';
+import { listProviders, type PatrolBar } from '../../../domain/patrolWeek';
 import { radius, useTheme, type ColorRole } from '../../../theme';
 
 export const PROVIDER_COLORS: Record<PatrolProvider, ColorRole> = {
@@ -31,7 +31,7 @@ export function PatrolDayTrack({
   const [isLegible, setIsLegible] = useState(true);
   const toPercent = (hourCount: number): DimensionValue =>
     `${(100 * hourCount) / (lastHour - firstHour)}%`;
-  const providers = [...new Set(bars.map((bar) => bar.provider))].sort();
+  const providers = listProviders(bars);
   const isNowVisible =
     nowHour !== null && firstHour <= nowHour && nowHour <= lastHour;
 

@@ -4,7 +4,7 @@ import { Text } from '../../../components/Text';
 import type { DetailedBeach } from '../../../domain/beach';
 import { getLocalDate, getLocalHour } from '../../../domain/localTime';
 import { PROVIDER_NAMES } from '../../../domain/patrolLabels';
-import { listPatrolDays } from '../../../domain/patrolWeek';
+import { listPatrolDays, listProviders } from '../../../domain/patrolWeek';
 import { getForeignAbbreviation } from '../../../domain/timeLabels';
 import { useClockValue } from '../../../hooks/useClockValue';
 import { radius, spacing, useTheme } from '../../../theme';
@@ -34,7 +34,7 @@ export const PatrolWeek = observer(function PatrolWeek({
     ...DEFAULT_HOURS,
     ...bars.flatMap((bar) => [bar.startHour, bar.endHour]),
   ];
-  const providers = [...new Set(bars.map((bar) => bar.provider))].sort();
+  const providers = listProviders(bars);
 
   return (
     <View style={styles.week}>
